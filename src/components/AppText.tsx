@@ -1,0 +1,25 @@
+import type { ReactElement } from 'react';
+import { Text, type TextProps } from 'react-native';
+import type { ColorRole } from '../theme/palette';
+import { typeScale, type TextVariant } from '../theme/tokens';
+import { usePalette } from '../theme/usePalette';
+
+interface AppTextProps extends TextProps {
+  variant?: TextVariant;
+  color?: ColorRole;
+}
+
+export default function AppText({
+  variant = 'body',
+  color = 'onSurface',
+  style,
+  ...textProps
+}: AppTextProps): ReactElement {
+  const palette = usePalette();
+  return (
+    <Text
+      {...textProps}
+      style={[typeScale[variant], { color: palette[color] }, style]}
+    />
+  );
+}
