@@ -1,0 +1,79 @@
+import FolderPlus from 'lucide-react-native/icons/folder-plus';
+import Plus from 'lucide-react-native/icons/plus';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { selectUnsavedUris } from '../../document/selectors';
+import { addFolder } from '../../library/roots';
+import {
+  selectAccessibleFolders,
+  selectFolders,
+} from '../../library/selectors';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { modalOpened } from '../../store/modalSlice';
+import { space } from '../../theme/tokens';
+import AppLogo from '../AppLogo';
+import Button from '../Button';
+import EmptyState from '../EmptyState';
+import ScreenHeader from '../ScreenHeader';
+import SectionLabel from '../SectionLabel';
+import FolderTree from './FolderTree';
+import UnsavedFiles from './UnsavedFiles';
+
+/** The Library: a whole screen on a phone, and the sidebar in the wide layout. */
+export default function LibraryPane(): ReactElement {
+  const dispatch = useAppDispatch();
+  const insets = useSafeAreaInsets();
+  const isEmpty = useAppSelector(
+    state =>
+      selectFolders(state).length === 0 &&
+      selectUnsavedUris(state).length === 0,
+  );
+  const canCreateFile = useAppSelector(
+    state => selectAccessibleFolders(state).length > 0,
+  );
+
+  return (
+    <View style={styles.pane}>
+      <ScreenHeader title="Birchmark" />
+      {isEmpty ? (
+        <EmptyState
+          illustration={<AppLogo size={96} />}
+          title="Your notes, your folders"
+          titleVariant="screenTitle"
+          message="Files stay in the folder you choose, as plain Markdown that any app can open."
+          action={{
+            label: 'Add a folder',
+            icon: FolderPlus,
+            onPress: () => void dispatch(addFolder()),
+          }}
+        />
+      ) : (
+        <FolderTree
+          header={
+            <>
+              <UnsavedFiles />
+              <SectionLabel text="Folders" />
+            </>
+          }
+        />
+      )}
+      {canCreateFile && (
+        <Button
+          label="New file"
+          icon={Plus}
+          variant="floating"
+          onPress={() =>
+            dispatch(modalOpened({ type: 'createEntry', kind: 'file' }))
+          }
+          style={[styles.floatingButton, { bottom: insets.bottom + space.lg }]}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  pane: { flex: 1 },
+  floatingButton: { position: 'absolute', right: space.lg },
+});

@@ -1,0 +1,11 @@
+import type { RemovedFolder } from './model';
+
+/** Returns the location of a directory as the user knows it, such as "Notes / Travel". */
+export function getDirectoryLabel(
+  folders: RemovedFolder[],
+  directoryUri: string,
+): string {
+  const [folderId, ...names] = directoryUri.split('/');
+  const root = folders.find(({ id }) => id === folderId);
+  return [root?.displayName ?? 'Removed folder', ...names].join(' / ');
+}

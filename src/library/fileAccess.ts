@@ -1,0 +1,75 @@
+import pTimeout from 'p-timeout';
+import { FileError } from '../services/FileError';
+import type {
+  DirectoryEntry,
+  EntryLocation,
+  FolderStore,
+} from '../services/FolderStore';
+import { joinUri, splitUri } from '../utils/uri';
+import type { FileNode, Folder } from './model';
+
+export const FILE_TIMEOUT_MS = 30_000;
+
+/**
+ * The `FolderStore` operations, addressed by `uri`. Reads fail with `timeout`
+ * after `FILE_TIMEOUT_MS`. Writes do not, because they cannot be cancelled.
+ */
+export interface FileAccess {
+  listDirectory: (uri: string) => Promise<FileNode[]>;
+  statEntry: (uri: string) => Promise<DirectoryEntry>;
+  hasEntry: (uri: string) => Promise<boolean>;
+  readFile: (uri: string, maxByteCount: number) => Promise<Uint8Array>;
+  writeFile: (uri: string, bytes: Uint8Array) => Promise<void>;
+  createFile: (uri: string) => Promise<void>;
+  createDirectory: (uri: string) => Promise<void>;
+  renameEntry: (uri: string, newName: string) => Promise<void>;
+  deleteEntry: (uri: string) => Promise<void>;
+}
+
+export function createFileAccess(
+  store: FolderStore,
+  getFolders: () => Folder[],
+): FileAccess {
+  function getLocation(uri: string): EntryLocation {
+    const { folderId, path } = splitUri(uri);
+    const folder = getFolders().find(({ id }) => id === folderId);
+    if (!folder) {
+      throw new FileError('permissionDenied', 'getLocation', uri);
+    }
+    return { accessGrant: folder.accessGrant, path };
+  }
+
+  function applyTimeout<Result>(
+    uri: string,
+    read: Promise<Result>,
+  ): Promise<Result> {
+    return pTimeout(read, {
+      milliseconds: FILE_TIMEOUT_MS,
+      fallback: () => Promise.reject(new FileError('timeout', 'read', uri)),
+    });
+  }
+
+  return {
+    listDirectory: async uri => {
+      const entries = await applyTimeout(
+        uri,
+        store.listDirectory(getLocation(uri)),
+      );
+      return entries.map(entry => ({
+        ...entry,
+        uri: joinUri(uri, entry.name),
+      }));
+    },
+    statEntry: async uri =>
+      applyTimeout(uri, store.statEntry(getLocation(uri))),
+    hasEntry: async uri => applyTimeout(uri, store.hasEntry(getLocation(uri))),
+    readFile: async (uri, maxByteCount) =>
+      applyTimeout(uri, store.readFile(getLocation(uri), maxByteCount)),
+    writeFile: async (uri, bytes) => store.writeFile(getLocation(uri), bytes),
+    createFile: async uri => store.createFile(getLocation(uri)),
+    createDirectory: async uri => store.createDirectory(getLocation(uri)),
+    renameEntry: async (uri, newName) =>
+      store.renameEntry(getLocation(uri), newName),
+    deleteEntry: async uri => store.deleteEntry(getLocation(uri)),
+  };
+}

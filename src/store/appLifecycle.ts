@@ -1,0 +1,32 @@
+import { AppState } from 'react-native';
+import { documentActions } from '../document/documentSlice';
+import { checkExternalChanges } from '../document/externalChanges';
+import { saveAllDocuments } from '../document/saveDocument';
+import { refreshLibrary } from '../library/listings';
+import { modalClosed } from './modalSlice';
+import type { AppThunk } from './types';
+
+/** Loads the Library and follows foreground and background changes until the result is called. */
+export function startAppLifecycle(): AppThunk<() => void> {
+  return dispatch => {
+    void dispatch(refreshLibrary());
+
+    const subscription = AppState.addEventListener('change', status => {
+      void dispatch(saveAllDocuments());
+      if (status === 'active') {
+        void dispatch(checkExternalChanges());
+        void dispatch(refreshLibrary());
+      }
+    });
+    return () => subscription.remove();
+  };
+}
+
+/** Saves and closes whatever was on screen, so that the next render does not fail the same way. */
+export function resetAfterCrash(): AppThunk {
+  return dispatch => {
+    dispatch(modalClosed());
+    dispatch(documentActions.documentClosed());
+    void dispatch(saveAllDocuments());
+  };
+}

@@ -1,0 +1,59 @@
+import {
+  configureStore,
+  createListenerMiddleware,
+  type Store,
+} from '@reduxjs/toolkit';
+import { startAutosave } from '../document/autosave';
+import { RecoveryStore } from '../document/recoveryStore';
+import { startEditorUpdates } from '../editor/editorConnection';
+import { createFileAccess } from '../library/fileAccess';
+import { FileQueue } from '../library/fileQueue';
+import type { AppServices } from '../services/AppServices';
+import { JsonStorage } from '../storage/jsonStorage';
+import { readPersistedState, startPersistence } from './persistedState';
+import { rootReducer } from './rootReducer';
+import type { AppDispatch, RootState, StoreContext } from './types';
+
+export type AppStore = Omit<Store<RootState>, 'dispatch'> & {
+  dispatch: AppDispatch;
+};
+
+/** Resolves once the persisted state is in the store. */
+export async function createAppStore(services: AppServices): Promise<AppStore> {
+  const storage = new JsonStorage(services.keyValueStore);
+  const context: StoreContext = {
+    ...services,
+    storage,
+    files: createFileAccess(
+      services.folderStore,
+      () => store.getState().library.folders,
+    ),
+    fileQueue: new FileQueue(),
+    recoveryStore: new RecoveryStore(storage, services.privateFileStore),
+    pages: { editor: null },
+  };
+
+  const { middleware, startListening } = createListenerMiddleware<
+    RootState,
+    AppDispatch,
+    StoreContext
+  >({
+    extra: context,
+  });
+  startPersistence(startListening);
+  startAutosave(startListening);
+  startEditorUpdates(startListening);
+
+  const store: AppStore = configureStore({
+    reducer: rootReducer,
+    preloadedState: await readPersistedState(context),
+    middleware: getDefaultMiddleware =>
+      getDefaultMiddleware({
+        thunk: { extraArgument: context },
+        // Both checks traverse every listed file on every keystroke.
+        immutableCheck: false,
+        serializableCheck: false,
+      }).prepend(middleware),
+  });
+  return store;
+}

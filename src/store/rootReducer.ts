@@ -1,0 +1,16 @@
+import { combineSlices } from '@reduxjs/toolkit';
+import { documentSlice } from '../document/documentSlice';
+import { editorSlice } from '../editor/editorSlice';
+import { librarySlice } from '../library/librarySlice';
+import { settingsSlice } from '../settings/settingsSlice';
+import { modalSlice } from './modalSlice';
+import { snackbarSlice } from './snackbarSlice';
+
+export const rootReducer = combineSlices(
+  documentSlice,
+  editorSlice,
+  librarySlice,
+  modalSlice,
+  settingsSlice,
+  snackbarSlice,
+);
