@@ -1,0 +1,28 @@
+import type { ReactElement } from 'react';
+import type { SaveState } from '../../document/model';
+import { selectSaveState } from '../../document/selectors';
+import { useAppSelector } from '../../store/hooks';
+import AppText from '../AppText';
+
+const labels: Record<SaveState, string> = {
+  saved: 'Saved',
+  pending: 'Edited',
+  saving: 'Saving…',
+  error: 'Not saved',
+  conflict: 'Both versions kept',
+};
+
+export default function SaveStatus(): ReactElement | null {
+  const saveState = useAppSelector(selectSaveState);
+  return (
+    saveState && (
+      <AppText
+        variant="caption"
+        color={saveState === 'error' ? 'error' : 'onSurfaceVariant'}
+        numberOfLines={1}
+      >
+        {labels[saveState]}
+      </AppText>
+    )
+  );
+}

@@ -1,0 +1,81 @@
+import { nanoid } from '@reduxjs/toolkit';
+import type { AsyncAppThunk, StoreContext } from '../store/types';
+import { logFailure } from '../utils/logFailure';
+import { documentActions } from './documentSlice';
+import {
+  createCleanBuffer,
+  isLoadError,
+  type LoadError,
+  type OpenDocument,
+  type TextBuffer,
+} from './model';
+import { readDocumentFile } from './readDocumentFile';
+import { saveDocument } from './saveDocument';
+import { selectActiveUri, selectIsDocumentReady } from './selectors';
+
+function createDocument(
+  uri: string,
+  buffer: TextBuffer,
+  isRecovered: boolean,
+): OpenDocument {
+  return {
+    ...buffer,
+    uri,
+    documentId: nanoid(),
+    revision: 0,
+    isSaving: false,
+    lastError: null,
+    isRecovered,
+    conflictCopy: null,
+  };
+}
+
+/** Recovered edits come first, so that they open also when the file or its root is gone. */
+async function readDocument(
+  { files, recoveryStore }: StoreContext,
+  uri: string,
+): Promise<OpenDocument | LoadError> {
+  try {
+    const recoveredBuffer = await recoveryStore.readBuffer(uri);
+    if (recoveredBuffer) {
+      return createDocument(uri, recoveredBuffer, true);
+    }
+  } catch (error) {
+    logFailure('readBuffer', error);
+    return { code: 'recoveryUnreadable' };
+  }
+  const file = await readDocumentFile(files, uri);
+  return isLoadError(file)
+    ? file
+    : createDocument(uri, createCleanBuffer(file), false);
+}
+
+/** Loads the file that the Document screen is for, unless it is loaded already. */
+export function loadActiveDocument(): AsyncAppThunk {
+  return async (dispatch, getState, context) => {
+    const uri = selectActiveUri(getState());
+    const isAwaited = (): boolean =>
+      selectActiveUri(getState()) === uri && !selectIsDocumentReady(getState());
+    if (uri === null || !isAwaited()) {
+      return;
+    }
+
+    await context.fileQueue.enqueueTask([uri], async () => {
+      const unsavedDocument = getState().document.documents.find(
+        document => document.uri === uri,
+      );
+      const result = unsavedDocument ?? (await readDocument(context, uri));
+      if (!isAwaited()) {
+        return;
+      }
+      if (isLoadError(result)) {
+        dispatch(documentActions.documentLoadFailed(result));
+        return;
+      }
+      dispatch(documentActions.documentOpened(result));
+      if (unsavedDocument || result.isRecovered) {
+        void dispatch(saveDocument(result.documentId));
+      }
+    });
+  };
+}

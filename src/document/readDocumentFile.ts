@@ -1,0 +1,31 @@
+import type { FileAccess } from '../library/fileAccess';
+import { getFileErrorCode } from '../services/FileError';
+import { parseContent, type FormattedText } from '../text/textCodec';
+import { decodeUtf8 } from '../text/utf8';
+import { MAX_DOCUMENT_BYTE_COUNT, type LoadError } from './model';
+
+export function decodeDocumentFile(
+  bytes: Uint8Array,
+): FormattedText | LoadError {
+  const content = decodeUtf8(bytes);
+  return content === null ? { code: 'notUtf8' } : parseContent(content);
+}
+
+/** Resolves to the text of a file, or to the reason why it cannot be opened. */
+export async function readDocumentFile(
+  files: FileAccess,
+  uri: string,
+): Promise<FormattedText | LoadError> {
+  try {
+    return decodeDocumentFile(
+      await files.readFile(uri, MAX_DOCUMENT_BYTE_COUNT),
+    );
+  } catch (error) {
+    const code = getFileErrorCode(error);
+    if (code !== 'sizeLimitExceeded') {
+      return { code };
+    }
+    const entry = await files.statEntry(uri).catch(() => null);
+    return { code, byteCount: entry?.size ?? undefined };
+  }
+}

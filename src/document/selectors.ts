@@ -1,0 +1,89 @@
+import type { RootState } from '../store/types';
+import { isWithinUri } from '../utils/uri';
+import {
+  isDirty,
+  type ConflictNotice,
+  type OpenDocument,
+  type SaveState,
+} from './model';
+
+export const selectActiveUri = (state: RootState): string | null =>
+  state.document.activeUri;
+
+export function selectDocument(
+  state: RootState,
+  documentId: string | null,
+): OpenDocument | undefined {
+  return state.document.documents.find(
+    document => document.documentId === documentId,
+  );
+}
+
+export function selectActiveDocument(
+  state: RootState,
+): OpenDocument | undefined {
+  return selectDocument(state, state.document.activeDocumentId);
+}
+
+export function selectIsDocumentReady(state: RootState): boolean {
+  return state.document.activeDocumentId !== null;
+}
+
+export function selectActiveConflict(
+  state: RootState,
+): ConflictNotice | undefined {
+  return state.document.conflicts.find(
+    ({ uri }) => uri === state.document.activeUri,
+  );
+}
+
+export function selectSaveState(state: RootState): SaveState | null {
+  const document = selectActiveDocument(state);
+  if (!document) {
+    return null;
+  }
+  if (document.isSaving) {
+    return 'saving';
+  }
+  if (document.lastError) {
+    return 'error';
+  }
+  if (isDirty(document)) {
+    return 'pending';
+  }
+  return selectActiveConflict(state) ? 'conflict' : 'saved';
+}
+
+/** Returns the closed files whose edits wait for the user, because no save is about to write them. */
+export function selectUnsavedUris(state: RootState): string[] {
+  const { documents, recoverableUris, activeDocumentId } = state.document;
+  const failedDocuments = documents.filter(
+    ({ documentId, lastError }) =>
+      lastError !== null && documentId !== activeDocumentId,
+  );
+  return [...failedDocuments.map(({ uri }) => uri), ...recoverableUris];
+}
+
+/** Returns whether the file at `entryUri`, or any file below it, has edits that are not on disk. */
+export function selectHasUnsavedEdits(
+  state: RootState,
+  entryUri: string,
+): boolean {
+  const { documents, recoverableUris } = state.document;
+  const dirtyUris = documents.filter(isDirty).map(({ uri }) => uri);
+  return [...dirtyUris, ...recoverableUris].some(uri =>
+    isWithinUri(uri, entryUri),
+  );
+}
+
+/** Returns the names in a directory that buffers use. Their files can be missing from disk. */
+export function selectReservedNames(
+  state: RootState,
+  directoryUri: string,
+): string[] {
+  const { documents, recoverableUris } = state.document;
+  const prefix = `${directoryUri}/`;
+  return [...documents.map(({ uri }) => uri), ...recoverableUris]
+    .filter(uri => uri.startsWith(prefix))
+    .map(uri => uri.slice(prefix.length).replace(/\/.*/, ''));
+}
