@@ -1,0 +1,3 @@
+import { buildPagesOnce } from './pageBuild';
+
+void buildPagesOnce();
