@@ -1,0 +1,9 @@
+import { createRoot } from 'react-dom/client';
+import App from '../../App';
+import type { AppServices } from '../../src/services/AppServices';
+import './window.css';
+
+export function mountApp(services: AppServices): void {
+  const container = document.body.appendChild(document.createElement('main'));
+  createRoot(container).render(<App services={services} />);
+}

@@ -1,0 +1,36 @@
+@font-face {
+  font-family: 'Inter-Regular';
+  src: url('../../assets/fonts/Inter-Regular.ttf');
+}
+
+@font-face {
+  font-family: 'Inter-SemiBold';
+  src: url('../../assets/fonts/Inter-SemiBold.ttf');
+}
+
+@font-face {
+  font-family: 'JetBrainsMono-Regular';
+  src: url('../../assets/fonts/JetBrainsMono-Regular.ttf');
+}
+
+@font-face {
+  font-family: 'JetBrainsMono-Bold';
+  src: url('../../assets/fonts/JetBrainsMono-Bold.ttf');
+}
+
+html,
+body,
+main {
+  height: 100%;
+  margin: 0;
+  overflow: hidden;
+}
+
+main {
+  display: flex;
+}
+
+/* As on the phones, the text of the app's own controls cannot be selected. */
+body {
+  user-select: none;
+}

@@ -1,0 +1,52 @@
+import fs from 'node:fs/promises';
+import { pathToFileURL } from 'node:url';
+import { resolveTargetPath } from '../../desktop/main/entryPaths';
+import { createNodeFileService } from '../../desktop/main/nodeFileService';
+import { isHiddenName } from '../../src/library/entryNames';
+import { FileError } from '../../src/services/FileError';
+import type { FolderGrant, FolderStore } from '../../src/services/FolderStore';
+
+/** The methods that only the stand-ins call. */
+export interface DevApi {
+  listPickableFolders: () => Promise<FolderGrant[]>;
+}
+
+type DevHandlers = DevApi & Omit<FolderStore, 'isWriteAtomic' | 'pickFolder'>;
+
+/** An `accessGrant` is the name of a subdirectory of `devRoot`. Moving that directory revokes it. */
+export function createDevHandlers(devRoot: string): DevHandlers {
+  async function resolveRootPath(accessGrant: string): Promise<string> {
+    try {
+      return await resolveTargetPath(await fs.realpath(devRoot), accessGrant);
+    } catch (error) {
+      throw new FileError(
+        'permissionDenied',
+        'resolveRootPath',
+        accessGrant,
+        error,
+      );
+    }
+  }
+
+  async function restoreGrant(accessGrant: string): Promise<FolderGrant> {
+    return {
+      accessGrant,
+      displayName: accessGrant,
+      uri: pathToFileURL(await resolveRootPath(accessGrant)).href,
+    };
+  }
+
+  return {
+    ...createNodeFileService(resolveRootPath),
+    restoreGrant,
+    // The server keeps no record of a grant.
+    releaseGrant: () => Promise.resolve(),
+    listPickableFolders: async () => {
+      const entries = await fs.readdir(devRoot, { withFileTypes: true });
+      const directories = entries.filter(
+        entry => entry.isDirectory() && !isHiddenName(entry.name),
+      );
+      return Promise.all(directories.map(({ name }) => restoreGrant(name)));
+    },
+  };
+}
