@@ -15,3 +15,6 @@ jest.mock(
 jest.mock('./src/components/modal/getAnchorBelow', () => ({
   getAnchorBelow: () => ({ x: 0, y: 0 }),
 }));
+jest.mock('react-native/Libraries/Modal/Modal', () =>
+  require('./test/FakeModal'),
+);

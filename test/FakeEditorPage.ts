@@ -1,7 +1,5 @@
-import type {
-  DocumentSnapshot,
-  DocumentSyncApi,
-} from '../src/bridge/editorApi';
+import type { DocumentSyncApi } from '../src/bridge/editorApi';
+import type { DocumentSnapshot } from '../src/bridge/pageApi';
 import { applyTextChanges, type TextChange } from '../src/text/textChange';
 import { FakePage } from './FakePage';
 

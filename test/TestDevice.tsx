@@ -37,7 +37,11 @@ export class TestDevice {
 
   /** Returns the services and pages of one launch. */
   createLaunch(overrides: Partial<AppServices> = {}) {
-    const pages = { editor: new FakeEditorPage(), renderer: new FakePage() };
+    const pages = {
+      editor: new FakeEditorPage(),
+      renderer: new FakePage(),
+      export: new FakePage(),
+    };
 
     function WebViewHost({ ref, pageName, title, onMessage, onCrash }) {
       const page = pages[pageName];
@@ -57,7 +61,15 @@ export class TestDevice {
       }),
       keyValueStore: this.keyValueStore,
       privateFileStore: createKeyValueFileStore(this.privateFiles),
+      pdfService: {
+        createPdf: jest.fn(),
+        sharePdf: jest.fn(),
+        printPdf: jest.fn(),
+      },
+      photoPicker: { hasCamera: true, pickPhoto: jest.fn() },
+      shortcutSource: { addListener: jest.fn(() => jest.fn()) },
       WebViewHost,
+      setLaunchTheme: jest.fn(),
       ...overrides,
     };
     return { ...pages, services, device: this, fileSystem: this.fileSystem };
