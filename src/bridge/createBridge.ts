@@ -4,10 +4,12 @@ import { logFailure } from '../utils/logFailure';
 /** A page's first message. A WebView drops messages that are sent before it. */
 export const PAGE_READY_MESSAGE = 'ready';
 
-type ArgumentsOf<Method> = Method extends (...args: infer Arguments) => unknown
+export type ArgumentsOf<Method> = Method extends (
+  ...args: infer Arguments
+) => unknown
   ? Arguments
   : never;
-type ResultOf<Method> = Method extends (...args: never[]) => infer Result
+export type ResultOf<Method> = Method extends (...args: never[]) => infer Result
   ? Awaited<Result>
   : never;
 

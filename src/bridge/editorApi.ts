@@ -1,25 +1,42 @@
-import type { TextChange } from '../text/textChange';
-import type { PageApi } from './pageApi';
+import type { EncodedImage } from '../services/PhotoPicker';
+import type { FindApi, FindHostApi } from './findApi';
+import type { FormattingApi, FormattingHostApi } from './formattingApi';
+import type {
+  DocumentEdit,
+  DocumentSnapshot,
+  DocumentVersion,
+  PageApi,
+  PageHostApi,
+  ScrollApi,
+} from './pageApi';
 
-/** One state of one open document. Each transaction increments `revision` by 1. */
-export interface DocumentVersion {
-  documentId: string;
-  revision: number;
-}
-
-export interface DocumentSnapshot extends DocumentVersion {
-  text: string;
-}
-
-/** Changes to the text as it was at `revision`. */
-export interface DocumentEdit extends DocumentVersion {
-  changes: TextChange[];
-}
+export type EditorMode = 'rich' | 'plain';
 
 export interface TextCounts {
   wordCount: number;
   characterCount: number;
   selectedCount: number;
+}
+
+export interface Heading {
+  level: number;
+  /** The displayed text, without Markdown syntax. */
+  text: string;
+  line: number;
+}
+
+/** UTF-16 offsets within the 1-based `line`. */
+export interface LineRange {
+  line: number;
+  from: number;
+  to: number;
+}
+
+export interface NoteSuggestion {
+  /** What goes between the double brackets. */
+  target: string;
+  /** The note's directory, as the user knows it. */
+  location: string;
 }
 
 /** The calls that keep the editor's text and the store's text equal. */
@@ -41,13 +58,32 @@ export interface DocumentSyncApi {
 }
 
 /** What the app can call on the editor page. */
-export interface EditorPageApi extends PageApi, DocumentSyncApi {
+export interface EditorPageApi
+  extends PageApi, ScrollApi, DocumentSyncApi, FormattingApi, FindApi {
   setFocus: (isFocused: boolean) => void;
+  /** Applies to the loaded document and to those loaded later. */
+  setMode: (mode: EditorMode) => void;
+  /** Returns the headings of the whole document, also where it is not parsed yet. */
+  getHeadings: () => Heading[];
+  /** Scrolls to a search match and marks it, without taking focus. The range can be out of date. */
+  markRange: (range: LineRange) => void;
+  /** Re-encodes a picked photo, saves it through `saveImage` and links it at the caret. */
+  insertPhoto: (image: EncodedImage) => void;
 }
 
 /** What the editor page can call on the app. */
-export interface EditorHostApi {
+export interface EditorHostApi
+  extends PageHostApi, FormattingHostApi, FindHostApi {
   reportEdit: (edit: DocumentEdit) => void;
   reportCounts: (counts: TextCounts) => void;
   reportFocus: (isFocused: boolean) => void;
+  /** Lists the notes in the active document's root. */
+  listNoteSuggestions: () => Promise<NoteSuggestion[]>;
+  /** Resolves to a link target that needs no escaping, or to null after telling the user why not. */
+  saveImage: (
+    documentId: string,
+    image: EncodedImage,
+  ) => Promise<string | null>;
+  /** Reports an image that is above `MAX_IMAGE_BYTE_COUNT` or cannot be decoded. */
+  reportUnusableImage: (byteCount: number) => void;
 }

@@ -1,7 +1,7 @@
 import type { ComponentType, Ref } from 'react';
 
 /** The base name of an HTML file in the built pages directory. */
-export type PageName = 'editor' | 'renderer';
+export type PageName = 'editor' | 'renderer' | 'export';
 
 export interface WebViewHandle {
   postMessage: (message: string) => void;

@@ -8,11 +8,8 @@ import {
   type Extension,
 } from '@codemirror/state';
 import { EditorView } from '@codemirror/view';
-import type {
-  DocumentEdit,
-  DocumentSyncApi,
-  DocumentVersion,
-} from '../../src/bridge/editorApi';
+import type { DocumentSyncApi } from '../../src/bridge/editorApi';
+import type { DocumentEdit, DocumentVersion } from '../../src/bridge/pageApi';
 import type { TextChange } from '../../src/text/textChange';
 import { diffTexts } from '../../src/text/textDiff';
 

@@ -2,6 +2,7 @@ import type { Extension } from '@codemirror/state';
 import { EditorView } from '@codemirror/view';
 import type { Remote } from '../../src/bridge/createBridge';
 import type { EditorHostApi, EditorPageApi } from '../../src/bridge/editorApi';
+import { listenForShortcuts } from '../../src/shortcuts/domShortcuts';
 import { applyAppearance } from '../shared/applyAppearance';
 import { connectToApp } from '../shared/connectToApp';
 import { baseExtensions } from './baseExtensions';
@@ -13,7 +14,7 @@ import './editor.css';
 // SwiftKey is reported to duplicate text through Android's EditContext API.
 Object.assign(EditorView, { EDIT_CONTEXT: false });
 
-function createEditorPage(app: Remote<EditorHostApi>): EditorPageApi {
+function createEditorPage(app: Remote<EditorHostApi>): Partial<EditorPageApi> {
   const view = new EditorView({
     parent: document.body,
     state: createUnloadedState(),
@@ -24,6 +25,7 @@ function createEditorPage(app: Remote<EditorHostApi>): EditorPageApi {
   view.contentDOM.addEventListener('blur', () =>
     app.notify('reportFocus', false),
   );
+  listenForShortcuts(window, name => app.notify('reportShortcut', name));
 
   function createExtensions(): Extension {
     return [
