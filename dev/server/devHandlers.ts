@@ -5,13 +5,17 @@ import { createNodeFileService } from '../../desktop/main/nodeFileService';
 import { isHiddenName } from '../../src/library/entryNames';
 import { FileError } from '../../src/services/FileError';
 import type { FolderGrant, FolderStore } from '../../src/services/FolderStore';
+import type { PdfService } from '../../src/services/PdfService';
+import { createPdf } from './chromiumPdf';
 
 /** The methods that only the stand-ins call. */
 export interface DevApi {
   listPickableFolders: () => Promise<FolderGrant[]>;
 }
 
-type DevHandlers = DevApi & Omit<FolderStore, 'isWriteAtomic' | 'pickFolder'>;
+type DevHandlers = DevApi &
+  Pick<PdfService, 'createPdf'> &
+  Omit<FolderStore, 'isWriteAtomic' | 'pickFolder'>;
 
 /** An `accessGrant` is the name of a subdirectory of `devRoot`. Moving that directory revokes it. */
 export function createDevHandlers(devRoot: string): DevHandlers {
@@ -38,6 +42,7 @@ export function createDevHandlers(devRoot: string): DevHandlers {
 
   return {
     ...createNodeFileService(resolveRootPath),
+    createPdf,
     restoreGrant,
     // The server keeps no record of a grant.
     releaseGrant: () => Promise.resolve(),
