@@ -8,6 +8,7 @@ const transformedPackages = [
   '@shopify/flash-list',
   'birpc',
   'chokidar',
+  'github-slugger',
   'immer',
   'p-limit',
   'p-timeout',
