@@ -1,4 +1,4 @@
-import { expect, test } from './support/fixtures';
+import { expect, test } from '../support/fixtures';
 
 test('check 1: an added folder shows its files and survives a relaunch', async ({
   app,

@@ -2,6 +2,9 @@ import type { ReactElement } from 'react';
 import { useAppSelector } from '../store/hooks';
 import CopyDestinationDialog from './document/CopyDestinationDialog';
 import DiscardEditsDialog from './document/DiscardEditsDialog';
+import DocumentMenu from './document/DocumentMenu';
+import HeadingsSheet from './document/HeadingsSheet';
+import MissingNoteDialog from './document/MissingNoteDialog';
 import CreateEntryDialog from './library/CreateEntryDialog';
 import DeleteEntryDialog from './library/DeleteEntryDialog';
 import EntryMenu from './library/EntryMenu';
@@ -24,6 +27,12 @@ export default function ModalHost(): ReactElement | null {
       return <DeleteEntryDialog {...request} />;
     case 'removeFolder':
       return <RemoveFolderDialog {...request} />;
+    case 'documentMenu':
+      return <DocumentMenu {...request} />;
+    case 'headings':
+      return <HeadingsSheet />;
+    case 'missingNote':
+      return <MissingNoteDialog {...request} />;
     case 'discardEdits':
       return <DiscardEditsDialog {...request} />;
     case 'copyDestination':

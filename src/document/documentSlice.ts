@@ -1,10 +1,11 @@
 import { createSlice, original, type PayloadAction } from '@reduxjs/toolkit';
-import type { DocumentEdit, DocumentVersion } from '../bridge/editorApi';
+import type { DocumentEdit, DocumentVersion } from '../bridge/pageApi';
 import { entryDeleted, entryRenamed } from '../library/librarySlice';
 import type { FileErrorCode } from '../services/FileError';
 import { applyTextChanges } from '../text/textChange';
 import { mapTextFormat, type FormattedText } from '../text/textCodec';
 import { applyRename, isWithinUri } from '../utils/uri';
+import type { FileViewPrefs } from '../view/model';
 import {
   createCleanBuffer,
   isDirty,
@@ -92,7 +93,12 @@ export const documentSlice = createSlice({
       state.loadError = null;
       state.target = target;
     },
-    documentOpened(state, { payload: document }: PayloadAction<OpenDocument>) {
+    documentOpened(
+      state,
+      {
+        payload: { document },
+      }: PayloadAction<{ document: OpenDocument; prefs: FileViewPrefs }>,
+    ) {
       if (!findDocument(state, document.documentId)) {
         state.documents.push(document);
       }

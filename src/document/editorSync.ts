@@ -1,5 +1,5 @@
 import pTimeout from 'p-timeout';
-import type { DocumentEdit } from '../bridge/editorApi';
+import type { DocumentEdit } from '../bridge/pageApi';
 import type { AppThunk, AsyncAppThunk } from '../store/types';
 import type { FormattedText } from '../text/textCodec';
 import { diffTexts } from '../text/textDiff';

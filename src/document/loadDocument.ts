@@ -1,6 +1,11 @@
 import { nanoid } from '@reduxjs/toolkit';
 import type { AsyncAppThunk, StoreContext } from '../store/types';
 import { logFailure } from '../utils/logFailure';
+import {
+  DEFAULT_VIEW_PREFS,
+  fileViewPrefsSchema,
+  PREFS_KEY_PREFIX,
+} from '../view/model';
 import { documentActions } from './documentSlice';
 import {
   createCleanBuffer,
@@ -65,6 +70,10 @@ export function loadActiveDocument(): AsyncAppThunk {
         document => document.uri === uri,
       );
       const result = unsavedDocument ?? (await readDocument(context, uri));
+      const prefs = await context.storage.readValue(
+        PREFS_KEY_PREFIX + uri,
+        fileViewPrefsSchema,
+      );
       if (!isAwaited()) {
         return;
       }
@@ -72,7 +81,12 @@ export function loadActiveDocument(): AsyncAppThunk {
         dispatch(documentActions.documentLoadFailed(result));
         return;
       }
-      dispatch(documentActions.documentOpened(result));
+      dispatch(
+        documentActions.documentOpened({
+          document: result,
+          prefs: prefs ?? DEFAULT_VIEW_PREFS,
+        }),
+      );
       if (unsavedDocument || result.isRecovered) {
         void dispatch(saveDocument(result.documentId));
       }

@@ -1,4 +1,5 @@
-import type { DocumentVersion } from '../bridge/editorApi';
+import type { LineRange } from '../bridge/editorApi';
+import type { DocumentVersion } from '../bridge/pageApi';
 import type { FileErrorCode } from '../services/FileError';
 import type { FormattedText } from '../text/textCodec';
 import { BYTES_PER_MEGABYTE } from '../utils/format';
@@ -38,7 +39,10 @@ export interface ConflictNotice {
 }
 
 /** What to show first in a document that is being opened. */
-export type OpenTarget = { type: 'caret' };
+export type OpenTarget =
+  | { type: 'caret' }
+  | { type: 'heading'; anchor: string }
+  | { type: 'match'; range: LineRange };
 
 export function createCleanBuffer(file: FormattedText): TextBuffer {
   return { ...file, base: file, attemptedContent: null };

@@ -60,6 +60,19 @@ export function openDocument(
   };
 }
 
+/** Opens a file so that Back returns to the active one. */
+export function openLinkedDocument(
+  uri: string,
+  target: OpenTarget | null = null,
+): AsyncAppThunk {
+  return (dispatch, getState) => {
+    const { activeUri, backUris } = getState().document;
+    return dispatch(
+      openDocument(uri, target, activeUri ? [...backUris, activeUri] : []),
+    );
+  };
+}
+
 export function closeDocument(): AsyncAppThunk {
   return leaveActiveDocument(documentActions.documentClosed());
 }

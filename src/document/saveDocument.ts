@@ -7,6 +7,7 @@ import { getEntryName, splitUri } from '../utils/uri';
 import { keepBothVersions } from './conflicts';
 import { getDiskState } from './diskState';
 import { documentActions } from './documentSlice';
+import { flushEditor } from './editorSync';
 import { isDirty, MAX_DOCUMENT_BYTE_COUNT, type OpenDocument } from './model';
 import { updateRecovery } from './recovery';
 import { selectActiveUri, selectDocument } from './selectors';
@@ -111,6 +112,17 @@ export function saveDocument(
         await dispatch(updateRecovery(document.uri));
       }
     });
+  };
+}
+
+/** The Save command and the Retry button. */
+export function saveActiveDocument(): AsyncAppThunk {
+  return async (dispatch, getState) => {
+    await dispatch(flushEditor());
+    const { activeDocumentId } = getState().document;
+    if (activeDocumentId) {
+      await dispatch(saveDocument(activeDocumentId, 'user'));
+    }
   };
 }
 

@@ -2,26 +2,28 @@ import type { EditorHostApi, EditorPageApi } from '../bridge/editorApi';
 import type { PageConnection } from '../bridge/pageApi';
 import { documentActions } from '../document/documentSlice';
 import { receiveEdit } from '../document/editorSync';
-import { selectActiveDocument } from '../document/selectors';
-import type { AppDispatch, AppThunk, StartListening } from '../store/types';
 import {
-  countsChanged,
-  editorDisconnected,
-  editorFocusChanged,
-} from './editorSlice';
+  selectActiveDocument,
+  selectIsDocumentReady,
+} from '../document/selectors';
+import { listNoteSuggestions } from '../links/noteSuggestions';
+import { reportUnusableImage, saveImage } from '../photos/saveImage';
+import type { AppDispatch, AppThunk, StartListening } from '../store/types';
+import { createPageHost } from '../view/pageHost';
+import { selectMode } from '../view/selectors';
+import { notifyEditor } from './editorCalls';
+import { editorDisconnected, editorReported } from './editorSlice';
+import { showOpenTarget } from './openTarget';
 
 function showActiveDocument(): AppThunk {
   return (dispatch, getState, { pages: { editor } }) => {
     const document = selectActiveDocument(getState());
-    if (!editor || !document) {
-      return;
-    }
-    const { documentId, revision, text } = document;
-    editor.notify('loadDocument', { documentId, revision, text });
-    if (getState().document.target) {
-      editor.notify('setFocus', true);
-      editor.requestFocus();
-      dispatch(documentActions.targetShown());
+    if (editor && document) {
+      const { documentId, revision, text } = document;
+      editor.notify('setMode', selectMode(getState()));
+      editor.notify('loadDocument', { documentId, revision, text });
+      editor.notify('scrollToLine', getState().view.prefs.scrollLine);
+      void dispatch(showOpenTarget());
     }
   };
 }
@@ -42,9 +44,15 @@ export function connectEditor(
 
 export function createEditorHost(dispatch: AppDispatch): EditorHostApi {
   return {
+    ...createPageHost(dispatch, 'editor'),
     reportEdit: edit => dispatch(receiveEdit(edit)),
-    reportCounts: counts => dispatch(countsChanged(counts)),
-    reportFocus: isFocused => dispatch(editorFocusChanged(isFocused)),
+    reportCounts: counts => dispatch(editorReported({ counts })),
+    reportFocus: isFocused => dispatch(editorReported({ isFocused })),
+    reportFormatState: formatState => dispatch(editorReported({ formatState })),
+    reportFindStatus: findStatus => dispatch(editorReported({ findStatus })),
+    listNoteSuggestions: () => dispatch(listNoteSuggestions()),
+    saveImage: (documentId, image) => dispatch(saveImage(documentId, image)),
+    reportUnusableImage: byteCount => dispatch(reportUnusableImage(byteCount)),
   };
 }
 
@@ -52,5 +60,17 @@ export function startEditorUpdates(startListening: StartListening): void {
   startListening({
     actionCreator: documentActions.documentOpened,
     effect: (_action, { dispatch }) => dispatch(showActiveDocument()),
+  });
+  // A request for the file that is already open can still have a target.
+  startListening({
+    actionCreator: documentActions.documentRequested,
+    effect: (_action, { dispatch }) => dispatch(showOpenTarget()),
+  });
+  startListening({
+    predicate: (_action, state, previous) =>
+      selectIsDocumentReady(previous) &&
+      selectMode(state) !== selectMode(previous),
+    effect: (_action, { dispatch, getState }) =>
+      dispatch(notifyEditor('setMode', selectMode(getState()))),
   });
 }

@@ -3,6 +3,7 @@ import { useEffect, type ReactElement } from 'react';
 import { Platform } from 'react-native';
 import DocumentPane from '../components/document/DocumentPane';
 import Screen from '../components/Screen';
+import SidebarLayout from '../components/SidebarLayout';
 import { navigateBack } from '../document/openDocument';
 import { selectActiveUri } from '../document/selectors';
 import type { ScreenProps } from '../navigation/routes';
@@ -29,5 +30,11 @@ export default function DocumentScreen({
     [navigation, dispatch],
   );
 
-  return <Screen>{uri !== null && <DocumentPane uri={uri} />}</Screen>;
+  return (
+    <Screen>
+      <SidebarLayout>
+        {uri !== null && <DocumentPane uri={uri} />}
+      </SidebarLayout>
+    </Screen>
+  );
 }

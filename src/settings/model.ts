@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { editorModeSchema } from '../view/model';
 
 export const FONT_SIZE_RANGE = { min: 12, max: 28 };
 
@@ -10,6 +11,7 @@ export const settingsSchema = z.object({
     .max(FONT_SIZE_RANGE.max)
     .default(16),
   monospace: z.boolean().default(false),
+  defaultMode: editorModeSchema.default('rich'),
 });
 
 export type Settings = z.infer<typeof settingsSchema>;

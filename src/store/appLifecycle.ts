@@ -3,13 +3,17 @@ import { documentActions } from '../document/documentSlice';
 import { checkExternalChanges } from '../document/externalChanges';
 import { saveAllDocuments } from '../document/saveDocument';
 import { refreshLibrary } from '../library/listings';
+import { runShortcut } from '../shortcuts/runShortcut';
 import { modalClosed } from './modalSlice';
 import type { AppThunk } from './types';
 
-/** Loads the Library and follows foreground and background changes until the result is called. */
+/** Loads the Library and follows shortcuts and foreground changes until the result is called. */
 export function startAppLifecycle(): AppThunk<() => void> {
-  return dispatch => {
+  return (dispatch, _getState, { shortcutSource }) => {
     void dispatch(refreshLibrary());
+    const removeShortcutListener = shortcutSource.addListener(name =>
+      dispatch(runShortcut(name)),
+    );
 
     const subscription = AppState.addEventListener('change', status => {
       void dispatch(saveAllDocuments());
@@ -18,7 +22,10 @@ export function startAppLifecycle(): AppThunk<() => void> {
         void dispatch(refreshLibrary());
       }
     });
-    return () => subscription.remove();
+    return () => {
+      subscription.remove();
+      removeShortcutListener();
+    };
   };
 }
 

@@ -8,8 +8,13 @@ import { RecoveryStore } from '../document/recoveryStore';
 import { startEditorUpdates } from '../editor/editorConnection';
 import { createFileAccess } from '../library/fileAccess';
 import { FileQueue } from '../library/fileQueue';
+import { FileIndex } from '../links/fileIndex';
 import type { AppServices } from '../services/AppServices';
 import { JsonStorage } from '../storage/jsonStorage';
+import { logFailure } from '../utils/logFailure';
+import { startPrefsStorage } from '../view/prefsStorage';
+import { startPreviewUpdates } from '../view/rendererConnection';
+import { startScrollSync } from '../view/scrollSync';
 import { readPersistedState, startPersistence } from './persistedState';
 import { rootReducer } from './rootReducer';
 import type { AppDispatch, RootState, StoreContext } from './types';
@@ -21,16 +26,18 @@ export type AppStore = Omit<Store<RootState>, 'dispatch'> & {
 /** Resolves once the persisted state is in the store. */
 export async function createAppStore(services: AppServices): Promise<AppStore> {
   const storage = new JsonStorage(services.keyValueStore);
+  const files = createFileAccess(
+    services.folderStore,
+    () => store.getState().library.folders,
+  );
   const context: StoreContext = {
     ...services,
     storage,
-    files: createFileAccess(
-      services.folderStore,
-      () => store.getState().library.folders,
-    ),
+    files,
+    fileIndex: new FileIndex(files),
     fileQueue: new FileQueue(),
     recoveryStore: new RecoveryStore(storage, services.privateFileStore),
-    pages: { editor: null },
+    pages: { editor: null, renderer: null },
   };
 
   const { middleware, startListening } = createListenerMiddleware<
@@ -39,10 +46,15 @@ export async function createAppStore(services: AppServices): Promise<AppStore> {
     StoreContext
   >({
     extra: context,
+    onError: error => logFailure('Store listener', error),
   });
   startPersistence(startListening);
   startAutosave(startListening);
   startEditorUpdates(startListening);
+  // In this order, so that a preview that reappears gets its text before its scroll line.
+  startPreviewUpdates(startListening);
+  startScrollSync(startListening);
+  startPrefsStorage(startListening);
 
   const store: AppStore = configureStore({
     reducer: rootReducer,

@@ -16,6 +16,9 @@ export type ModalRequest =
   | { type: 'renameEntry'; entry: EntryReference }
   | { type: 'deleteEntry'; entry: EntryReference }
   | { type: 'removeFolder'; folder: Folder }
+  | { type: 'documentMenu'; uri: string; anchor: Anchor }
+  | { type: 'headings' }
+  | { type: 'missingNote'; uri: string }
   | { type: 'discardEdits'; uri: string }
   | {
       type: 'copyDestination';

@@ -3,6 +3,7 @@ import { documentSlice } from '../document/documentSlice';
 import { editorSlice } from '../editor/editorSlice';
 import { librarySlice } from '../library/librarySlice';
 import { settingsSlice } from '../settings/settingsSlice';
+import { viewSlice } from '../view/viewSlice';
 import { modalSlice } from './modalSlice';
 import { snackbarSlice } from './snackbarSlice';
 
@@ -13,4 +14,5 @@ export const rootReducer = combineSlices(
   modalSlice,
   settingsSlice,
   snackbarSlice,
+  viewSlice,
 );

@@ -3,9 +3,9 @@ import LifeBuoy from 'lucide-react-native/icons/life-buoy';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { documentActions } from '../../document/documentSlice';
-import { openDocument } from '../../document/openDocument';
+import { openLinkedDocument } from '../../document/openDocument';
 import { saveAsCopy } from '../../document/saveAsCopy';
-import { saveDocument } from '../../document/saveDocument';
+import { saveActiveDocument } from '../../document/saveDocument';
 import {
   selectActiveConflict,
   selectActiveDocument,
@@ -46,7 +46,7 @@ export default function DocumentBanners({
           },
           {
             label: 'Retry',
-            onPress: () => void dispatch(saveDocument(documentId, 'user')),
+            onPress: () => void dispatch(saveActiveDocument()),
           },
         ]}
         style={styles.banner}
@@ -59,7 +59,7 @@ export default function DocumentBanners({
       void dispatch(documentActions.conflictDismissed(uri));
     const openCopy = (): void => {
       dismissConflict();
-      void dispatch(openDocument(conflict.copyUri, null, [uri]));
+      void dispatch(openLinkedDocument(conflict.copyUri));
     };
     return (
       <Banner

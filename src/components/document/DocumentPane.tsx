@@ -2,17 +2,13 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { selectIsDocumentReady } from '../../document/selectors';
-import { useAppSelector } from '../../store/hooks';
 import type { Palette } from '../../theme/palette';
-import { radius } from '../../theme/tokens';
+import { useIsWideLayout } from '../../theme/useIsWideLayout';
 import { useStyles } from '../../theme/usePalette';
 import DocumentBanners from './DocumentBanners';
+import DocumentBody from './DocumentBody';
 import DocumentFooter from './DocumentFooter';
 import DocumentHeader from './DocumentHeader';
-import EditorPage from './EditorPage';
-import LoadErrorState from './LoadErrorState';
-import OpeningState from './OpeningState';
 
 interface DocumentPaneProps {
   uri: string;
@@ -21,29 +17,17 @@ interface DocumentPaneProps {
 export default function DocumentPane({ uri }: DocumentPaneProps): ReactElement {
   const styles = useStyles(buildStyles);
   const insets = useSafeAreaInsets();
+  const isWideLayout = useIsWideLayout();
   const isKeyboardVisible = useKeyboardState(keyboard => keyboard.isVisible);
-  const isReady = useAppSelector(selectIsDocumentReady);
-  const loadError = useAppSelector(state => state.document.loadError);
 
   return (
     <View style={styles.pane}>
       <DocumentHeader uri={uri} />
       <DocumentBanners uri={uri} />
-      <View style={styles.surface}>
-        <EditorPage />
-        {!isReady && (
-          <View style={styles.cover}>
-            {loadError ? (
-              <LoadErrorState uri={uri} error={loadError} />
-            ) : (
-              <OpeningState />
-            )}
-          </View>
-        )}
-      </View>
+      <DocumentBody uri={uri} />
       <View
         style={[
-          styles.footer,
+          !isWideLayout && styles.phoneFooter,
           { paddingBottom: isKeyboardVisible ? 0 : insets.bottom },
         ]}
       >
@@ -56,15 +40,7 @@ export default function DocumentPane({ uri }: DocumentPaneProps): ReactElement {
 const buildStyles = (palette: Palette) =>
   StyleSheet.create({
     pane: { flex: 1 },
-    surface: {
-      flex: 1,
-      overflow: 'hidden',
-      borderTopLeftRadius: radius.document,
-      borderTopRightRadius: radius.document,
-      backgroundColor: palette.surface,
-    },
-    cover: { ...StyleSheet.absoluteFill, backgroundColor: palette.surface },
-    footer: {
+    phoneFooter: {
       borderTopWidth: 1,
       borderTopColor: palette.outlineVariant,
       backgroundColor: palette.surface,

@@ -12,10 +12,24 @@ const labels: Record<SaveState, string> = {
   conflict: 'Both versions kept',
 };
 
-export default function SaveStatus(): ReactElement | null {
+interface SaveStatusProps {
+  hasSeparator: boolean;
+}
+
+export default function SaveStatus({
+  hasSeparator,
+}: SaveStatusProps): ReactElement | null {
   const saveState = useAppSelector(selectSaveState);
+  if (!saveState) {
+    return null;
+  }
   return (
-    saveState && (
+    <>
+      {hasSeparator && (
+        <AppText variant="caption" color="onSurfaceVariant">
+          ·
+        </AppText>
+      )}
       <AppText
         variant="caption"
         color={saveState === 'error' ? 'error' : 'onSurfaceVariant'}
@@ -23,6 +37,6 @@ export default function SaveStatus(): ReactElement | null {
       >
         {labels[saveState]}
       </AppText>
-    )
+    </>
   );
 }

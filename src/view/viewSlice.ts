@@ -1,0 +1,61 @@
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import type { EditorMode } from '../bridge/editorApi';
+import { documentActions } from '../document/documentSlice';
+import { DEFAULT_VIEW_PREFS, type FileViewPrefs, type Layout } from './model';
+
+/** How the Document screen shows the active document. */
+interface ViewState {
+  prefs: FileViewPrefs;
+  isFindOpen: boolean;
+  isSidebarVisible: boolean;
+  /** The document that the renderer page last finished rendering. */
+  renderedDocumentId: string | null;
+  sortedColumnTitle: string | null;
+}
+
+const initialState: ViewState = {
+  prefs: DEFAULT_VIEW_PREFS,
+  isFindOpen: false,
+  isSidebarVisible: true,
+  renderedDocumentId: null,
+  sortedColumnTitle: null,
+};
+
+export const viewSlice = createSlice({
+  name: 'view',
+  initialState,
+  reducers: {
+    modeChanged(state, { payload }: PayloadAction<EditorMode>) {
+      state.prefs.mode = payload;
+    },
+    layoutChanged(state, { payload }: PayloadAction<Layout>) {
+      state.prefs.layout = payload;
+      state.isFindOpen &&= payload !== 'preview';
+    },
+    scrollLineChanged(state, { payload }: PayloadAction<number>) {
+      state.prefs.scrollLine = payload;
+    },
+    findVisibilityChanged(state, { payload }: PayloadAction<boolean>) {
+      state.isFindOpen = payload;
+    },
+    sidebarVisibilityChanged(state, { payload }: PayloadAction<boolean>) {
+      state.isSidebarVisible = payload;
+    },
+    renderedDocumentChanged(state, { payload }: PayloadAction<string | null>) {
+      state.renderedDocumentId = payload;
+    },
+    tableSortChanged(state, { payload }: PayloadAction<string | null>) {
+      state.sortedColumnTitle = payload;
+    },
+  },
+  extraReducers: builder => {
+    builder.addCase(documentActions.documentOpened, (state, { payload }) => {
+      state.prefs = payload.prefs;
+      state.isFindOpen = false;
+      state.sortedColumnTitle = null;
+    });
+    builder.addCase(documentActions.documentClosed, () => initialState);
+  },
+});
+
+export const viewActions = viewSlice.actions;
