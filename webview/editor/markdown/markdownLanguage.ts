@@ -1,0 +1,28 @@
+import { commonmarkLanguage } from '@codemirror/lang-markdown';
+import { Language, languageDataProp } from '@codemirror/language';
+import type { Extension } from '@codemirror/state';
+import { GFM, parser } from '@lezer/markdown';
+import { footnoteSyntax } from './footnoteSyntax';
+import { frontMatterSyntax } from './frontMatterSyntax';
+import { lookahead } from './lookahead';
+import { mathSyntax } from './mathSyntax';
+import { wikiLinkSyntax } from './wikiLinkSyntax';
+
+// The commands of @codemirror/lang-markdown recognize Markdown by this facet.
+const languageData = commonmarkLanguage.data;
+
+export const markdownParser = parser.configure([
+  GFM,
+  lookahead,
+  frontMatterSyntax,
+  mathSyntax,
+  wikiLinkSyntax,
+  footnoteSyntax,
+  { props: [languageDataProp.add({ Document: languageData })] },
+]);
+
+/** The syntax tree alone. `markdown()` would add key bindings and the HTML, CSS and JavaScript parsers. */
+export const markdownLanguage: Extension = new Language(
+  languageData,
+  markdownParser,
+);

@@ -1,0 +1,32 @@
+import type { InlineContext, MarkdownConfig } from '@lezer/markdown';
+
+const BRACKET = '['.charCodeAt(0);
+const EXCLAMATION_MARK = '!'.charCodeAt(0);
+const WIKI_LINK = /!?\[\[[^[\]\n]+\]\]/y;
+
+function parseWikiLink(
+  context: InlineContext,
+  charCode: number,
+  from: number,
+): number {
+  const isEmbed = charCode === EXCLAMATION_MARK;
+  if (!isEmbed && charCode !== BRACKET) {
+    return -1;
+  }
+  WIKI_LINK.lastIndex = from - context.offset;
+  if (!WIKI_LINK.test(context.text)) {
+    return -1;
+  }
+  const to = context.offset + WIKI_LINK.lastIndex;
+  return context.addElement(
+    context.elt(isEmbed ? 'WikiEmbed' : 'WikiLink', from, to, [
+      context.elt('LinkMark', from, from + (isEmbed ? 3 : 2)),
+      context.elt('LinkMark', to - 2, to),
+    ]),
+  );
+}
+
+export const wikiLinkSyntax: MarkdownConfig = {
+  defineNodes: ['WikiLink', 'WikiEmbed'],
+  parseInline: [{ name: 'WikiLink', before: 'Link', parse: parseWikiLink }],
+};
