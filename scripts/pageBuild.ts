@@ -1,7 +1,21 @@
-import { context, type BuildContext } from 'esbuild';
+import { readFile } from 'node:fs/promises';
+import { context, type BuildContext, type Plugin } from 'esbuild';
 
 /** Relative to the project root. The native projects and the desktop app bundle this directory. */
 export const PAGES_DIRECTORY = 'build/pages';
+
+/** KaTeX lists each font in three formats. Embedding them all would quadruple its style sheet. */
+const katexWoff2Only: Plugin = {
+  name: 'katex-woff2-only',
+  setup: build =>
+    build.onLoad({ filter: /katex\.css$/ }, async ({ path }) => ({
+      contents: (await readFile(path, 'utf8')).replace(
+        /,\s*url\([^)]+\) format\("(woff|truetype)"\)/g,
+        '',
+      ),
+      loader: 'css',
+    })),
+};
 
 export function createPageBuild(): Promise<BuildContext> {
   return context({
@@ -9,6 +23,9 @@ export function createPageBuild(): Promise<BuildContext> {
       { in: 'webview/shared/fonts.css', out: 'fonts' },
       { in: 'webview/editor/index.html', out: 'editor' },
       { in: 'webview/editor/main.ts', out: 'editor' },
+      { in: 'webview/libraries/highlight.ts', out: 'highlight' },
+      { in: 'webview/libraries/katex.ts', out: 'katex' },
+      { in: 'webview/libraries/mermaid.ts', out: 'mermaid' },
     ],
     outdir: PAGES_DIRECTORY,
     bundle: true,
@@ -18,6 +35,7 @@ export function createPageBuild(): Promise<BuildContext> {
     target: ['safari16.4', 'chrome110'],
     // Font URLs fail CORS in a sandboxed iframe.
     loader: { '.html': 'copy', '.woff2': 'dataurl' },
+    plugins: [katexWoff2Only],
   });
 }
 

@@ -1,0 +1,3 @@
+import highlight from 'highlight.js';
+
+window.highlightLibrary = highlight;

@@ -1,0 +1,5 @@
+import katex from 'katex';
+import 'katex/contrib/mhchem';
+import 'katex/dist/katex.css';
+
+window.katexLibrary = katex;
