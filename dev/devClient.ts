@@ -9,8 +9,9 @@ import type { DevApi } from './server/devHandlers';
 /** Stands in for Electron's IPC. MessagePack carries bytes without base64. */
 export async function sendDevRequest(
   request: IpcRequest,
+  baseUrl = '/api',
 ): Promise<IpcResponse> {
-  const response = await fetch(`/api/${request.method}`, {
+  const response = await fetch(`${baseUrl}/${request.method}`, {
     method: 'POST',
     body: encode(request),
   });

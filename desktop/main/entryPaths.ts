@@ -1,8 +1,12 @@
 import { realpath } from 'node:fs/promises';
 import path from 'node:path';
 import { FileError } from '../../src/services/FileError';
+import { convertSystemError } from './systemErrors';
 
-function isWithinDirectory(
+/** Returns the real path of a granted root, and rejects for any other grant. */
+export type ResolveRootPath = (accessGrant: string) => Promise<string>;
+
+export function isWithinDirectory(
   candidatePath: string,
   directoryPath: string,
 ): boolean {
@@ -40,4 +44,17 @@ export async function resolveEntryPath(
     throw new FileError('permissionDenied', 'resolveEntryPath', relativePath);
   }
   return entryPath;
+}
+
+/** Returns the path under which the user knows an existing entry: a symbolic link is not followed. */
+export async function resolveExistingPath(
+  rootPath: string,
+  relativePath: string,
+): Promise<string> {
+  try {
+    await resolveTargetPath(rootPath, relativePath);
+  } catch (error) {
+    throw convertSystemError(error, 'resolveExistingPath', relativePath);
+  }
+  return path.join(rootPath, relativePath);
 }

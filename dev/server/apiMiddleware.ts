@@ -4,11 +4,20 @@ import { buffer } from 'node:stream/consumers';
 import type { Connect } from 'vite';
 import { handleRequest, type IpcRequest } from '../../desktop/ipc';
 
-function isOwnOrigin({ headers, socket }: IncomingMessage): boolean {
+export function rejectForeignOrigin(
+  { headers, socket }: IncomingMessage,
+  response: ServerResponse,
+  next: Connect.NextFunction,
+): void {
   // Built from the socket, because DNS rebinding controls the Host header.
-  return ['127.0.0.1', 'localhost'].some(
+  const isOwnOrigin = ['127.0.0.1', 'localhost'].some(
     host => headers.origin === `http://${host}:${socket.localPort}`,
   );
+  if (isOwnOrigin) {
+    next();
+  } else {
+    response.writeHead(403).end();
+  }
 }
 
 export function createApiMiddleware(
@@ -18,10 +27,6 @@ export function createApiMiddleware(
     request: IncomingMessage,
     response: ServerResponse,
   ): Promise<void> {
-    if (!isOwnOrigin(request)) {
-      response.writeHead(403).end();
-      return;
-    }
     const ipcRequest = decode(await buffer(request)) as IpcRequest;
     response.setHeader('Content-Type', 'application/vnd.msgpack');
     response.end(encode(await handleRequest(handlers, ipcRequest)));

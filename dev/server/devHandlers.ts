@@ -1,6 +1,10 @@
+import { realpathSync } from 'node:fs';
 import fs from 'node:fs/promises';
 import { pathToFileURL } from 'node:url';
-import { resolveTargetPath } from '../../desktop/main/entryPaths';
+import {
+  resolveTargetPath,
+  type ResolveRootPath,
+} from '../../desktop/main/entryPaths';
 import { createNodeFileService } from '../../desktop/main/nodeFileService';
 import { isHiddenName } from '../../src/library/entryNames';
 import { FileError } from '../../src/services/FileError';
@@ -18,19 +22,21 @@ type DevHandlers = DevApi &
   Omit<FolderStore, 'isWriteAtomic' | 'pickFolder'>;
 
 /** An `accessGrant` is the name of a subdirectory of `devRoot`. Moving that directory revokes it. */
-export function createDevHandlers(devRoot: string): DevHandlers {
-  async function resolveRootPath(accessGrant: string): Promise<string> {
-    try {
-      return await resolveTargetPath(await fs.realpath(devRoot), accessGrant);
-    } catch (error) {
+export function createRootResolver(devRoot: string): ResolveRootPath {
+  const devRootPath = realpathSync.native(devRoot);
+  return accessGrant =>
+    resolveTargetPath(devRootPath, accessGrant).catch((error: unknown) => {
       throw new FileError(
         'permissionDenied',
         'resolveRootPath',
         accessGrant,
         error,
       );
-    }
-  }
+    });
+}
+
+export function createDevHandlers(devRoot: string): DevHandlers {
+  const resolveRootPath = createRootResolver(devRoot);
 
   async function restoreGrant(accessGrant: string): Promise<FolderGrant> {
     return {
