@@ -10,6 +10,7 @@ import DeleteEntryDialog from './library/DeleteEntryDialog';
 import EntryMenu from './library/EntryMenu';
 import RemoveFolderDialog from './library/RemoveFolderDialog';
 import RenameEntryDialog from './library/RenameEntryDialog';
+import SortMenu from './library/SortMenu';
 
 /** Shows the menu, sheet or dialog that the store requests. */
 export default function ModalHost(): ReactElement | null {
@@ -27,6 +28,8 @@ export default function ModalHost(): ReactElement | null {
       return <DeleteEntryDialog {...request} />;
     case 'removeFolder':
       return <RemoveFolderDialog {...request} />;
+    case 'sortMenu':
+      return <SortMenu {...request} />;
     case 'documentMenu':
       return <DocumentMenu {...request} />;
     case 'headings':

@@ -6,6 +6,7 @@ import { MIN_TOUCH_TARGET, radius, space } from '../theme/tokens';
 import { useStyles } from '../theme/usePalette';
 import AppIcon from './AppIcon';
 import AppText from './AppText';
+import ControlTrack from './ControlTrack';
 import Touchable from './Touchable';
 
 export interface Segment<Value> {
@@ -34,7 +35,7 @@ export default function SegmentedControl<Value extends string>({
   const styles = useStyles(buildStyles);
   return (
     <View role="radiogroup" aria-label={label} style={styles.group}>
-      <View style={styles.track} />
+      <ControlTrack />
       {segments.map(segment => {
         const isSelected = segment.value === value;
         const color = isSelected ? 'onSelectedSegment' : 'onSurfaceVariant';
@@ -66,14 +67,6 @@ export default function SegmentedControl<Value extends string>({
 const buildStyles = (palette: Palette) =>
   StyleSheet.create({
     group: { flexDirection: 'row', paddingHorizontal: 3 },
-    // The track is drawn inside the touch targets, which are taller.
-    track: {
-      ...StyleSheet.absoluteFill,
-      top: space.xs,
-      bottom: space.xs,
-      borderRadius: radius.full,
-      backgroundColor: palette.surfaceContainerHigh,
-    },
     segment: {
       minHeight: MIN_TOUCH_TARGET,
       alignItems: 'center',

@@ -38,7 +38,7 @@ export default function SidebarLayout({
 
 const styles = StyleSheet.create({
   row: { flex: 1, flexDirection: 'row' },
-  sidebar: { width: SIDEBAR_WIDTH },
+  sidebar: { width: SIDEBAR_WIDTH, paddingTop: space.xs },
   content: { flex: 1 },
   wideContent: { paddingLeft: space.lg, paddingRight: space.lg },
   besideSidebar: { paddingLeft: 0 },

@@ -1,4 +1,8 @@
 import { nanoid } from '@reduxjs/toolkit';
+import {
+  recentFileAdded,
+  recentFileRemoved,
+} from '../library/recentFilesSlice';
 import type { AsyncAppThunk, StoreContext } from '../store/types';
 import { logFailure } from '../utils/logFailure';
 import {
@@ -79,6 +83,9 @@ export function loadActiveDocument(): AsyncAppThunk {
       }
       if (isLoadError(result)) {
         dispatch(documentActions.documentLoadFailed(result));
+        if (result.code === 'notFound') {
+          dispatch(recentFileRemoved(uri));
+        }
         return;
       }
       dispatch(
@@ -87,6 +94,7 @@ export function loadActiveDocument(): AsyncAppThunk {
           prefs: prefs ?? DEFAULT_VIEW_PREFS,
         }),
       );
+      dispatch(recentFileAdded({ uri, openedAt: Date.now() }));
       if (unsavedDocument || result.isRecovered) {
         void dispatch(saveDocument(result.documentId));
       }

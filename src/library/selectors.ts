@@ -16,6 +16,7 @@ export const selectTreeRows = createSelector(
     selectFolders,
     selectListings,
     (state: RootState) => state.library.expandedUris,
+    (state: RootState) => state.settings.sortOrder,
   ],
   buildTreeRows,
 );

@@ -1,4 +1,5 @@
 import type { FileErrorCode } from '../services/FileError';
+import type { Settings } from '../settings/model';
 import type { DirectoryListing, FileNode, Folder } from './model';
 
 export interface RootRow {
@@ -36,9 +37,18 @@ export function isAccessLost(
   return errorCode !== null && errorCode !== 'timeout';
 }
 
-function sortNodes(nodes: FileNode[]): FileNode[] {
+/** Directories keep their name order, because an edit inside one does not reliably change its time. */
+function sortNodes(
+  nodes: FileNode[],
+  sortOrder: Settings['sortOrder'],
+): FileNode[] {
   const directories = nodes.filter(node => node.kind === 'folder');
   const files = nodes.filter(node => node.kind === 'file');
+  if (sortOrder === 'modifiedAt') {
+    files.sort(
+      (first, second) => (second.modifiedAt ?? 0) - (first.modifiedAt ?? 0),
+    );
+  }
   return [...directories, ...files];
 }
 
@@ -47,6 +57,7 @@ export function buildTreeRows(
   folders: Folder[],
   listings: Record<string, DirectoryListing>,
   expandedUris: string[],
+  sortOrder: Settings['sortOrder'],
 ): TreeRow[] {
   const expandedSet = new Set(expandedUris);
   const rows: TreeRow[] = [];
@@ -64,7 +75,7 @@ export function buildTreeRows(
       });
       return;
     }
-    for (const node of sortNodes(listing.nodes)) {
+    for (const node of sortNodes(listing.nodes, sortOrder)) {
       const isExpanded = node.kind === 'folder' && expandedSet.has(node.uri);
       rows.push({ type: 'entry', key: node.uri, depth, node, isExpanded });
       if (isExpanded) {

@@ -12,6 +12,8 @@ export const settingsSchema = z.object({
     .default(16),
   monospace: z.boolean().default(false),
   defaultMode: editorModeSchema.default('rich'),
+  autosave: z.boolean().default(true),
+  sortOrder: z.enum(['name', 'modifiedAt']).default('name'),
 });
 
 export type Settings = z.infer<typeof settingsSchema>;

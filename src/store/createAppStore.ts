@@ -10,6 +10,7 @@ import { createFileAccess } from '../library/fileAccess';
 import { FileQueue } from '../library/fileQueue';
 import { FileIndex } from '../links/fileIndex';
 import type { AppServices } from '../services/AppServices';
+import { applyTheme, startThemeUpdates } from '../settings/applyTheme';
 import { JsonStorage } from '../storage/jsonStorage';
 import { logFailure } from '../utils/logFailure';
 import { startPrefsStorage } from '../view/prefsStorage';
@@ -49,6 +50,7 @@ export async function createAppStore(services: AppServices): Promise<AppStore> {
     onError: error => logFailure('Store listener', error),
   });
   startPersistence(startListening);
+  startThemeUpdates(startListening);
   startAutosave(startListening);
   startEditorUpdates(startListening);
   // In this order, so that a preview that reappears gets its text before its scroll line.
@@ -67,5 +69,6 @@ export async function createAppStore(services: AppServices): Promise<AppStore> {
         serializableCheck: false,
       }).prepend(middleware),
   });
+  store.dispatch(applyTheme());
   return store;
 }

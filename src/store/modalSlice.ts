@@ -16,6 +16,7 @@ export type ModalRequest =
   | { type: 'renameEntry'; entry: EntryReference }
   | { type: 'deleteEntry'; entry: EntryReference }
   | { type: 'removeFolder'; folder: Folder }
+  | { type: 'sortMenu'; anchor: Anchor }
   | { type: 'documentMenu'; uri: string; anchor: Anchor }
   | { type: 'headings' }
   | { type: 'missingNote'; uri: string }

@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { documentSlice } from '../document/documentSlice';
 import { librarySlice } from '../library/librarySlice';
 import { folderSchema, removedFolderSchema } from '../library/model';
+import { recentFileSchema } from '../library/recentFilesSlice';
 import { DEFAULT_SETTINGS, settingsSchema } from '../settings/model';
 import { logFailure } from '../utils/logFailure';
 import type { RootState, StartListening, StoreContext } from './types';
@@ -11,6 +12,7 @@ const selectorsByKey: Record<string, (state: RootState) => unknown> = {
   folders: state => state.library.folders,
   removedFolders: state => state.library.removedFolders,
   expandedDirectories: state => state.library.expandedUris,
+  recentFiles: state => state.recentFiles,
 };
 
 export async function readPersistedState({
@@ -34,6 +36,7 @@ export async function readPersistedState({
       removedFolders: await readList('removedFolders', removedFolderSchema),
       expandedUris: await readList('expandedDirectories', z.string()),
     },
+    recentFiles: await readList('recentFiles', recentFileSchema),
     document: {
       ...documentSlice.getInitialState(),
       recoverableUris: await recoveryStore.loadUris(),

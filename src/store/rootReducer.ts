@@ -2,6 +2,7 @@ import { combineSlices } from '@reduxjs/toolkit';
 import { documentSlice } from '../document/documentSlice';
 import { editorSlice } from '../editor/editorSlice';
 import { librarySlice } from '../library/librarySlice';
+import { recentFilesSlice } from '../library/recentFilesSlice';
 import { settingsSlice } from '../settings/settingsSlice';
 import { viewSlice } from '../view/viewSlice';
 import { modalSlice } from './modalSlice';
@@ -12,6 +13,7 @@ export const rootReducer = combineSlices(
   editorSlice,
   librarySlice,
   modalSlice,
+  recentFilesSlice,
   settingsSlice,
   snackbarSlice,
   viewSlice,

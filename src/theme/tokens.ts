@@ -19,7 +19,6 @@ export const radius = {
 
 export const MIN_TOUCH_TARGET = 48;
 export const SIDEBAR_WIDTH = 320;
-export const MOTION_DURATION_MS = 180;
 
 // Each name is both the file name (Android) and the PostScript name (iOS).
 export const fontFamily = {

@@ -1,7 +1,9 @@
+import Settings from 'lucide-react-native/icons/settings';
 import TextCursorInput from 'lucide-react-native/icons/text-cursor-input';
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
 import { closeDocument } from '../../document/openDocument';
+import { useAppNavigation } from '../../navigation/routes';
 import { useAppDispatch } from '../../store/hooks';
 import { modalOpened, type Anchor } from '../../store/modalSlice';
 import { useIsWideLayout } from '../../theme/useIsWideLayout';
@@ -19,6 +21,7 @@ export default function DocumentMenu({
   anchor,
 }: DocumentMenuProps): ReactElement {
   const dispatch = useAppDispatch();
+  const navigation = useAppNavigation();
   const isWideLayout = useIsWideLayout();
   const name = getEntryName(uri);
 
@@ -33,6 +36,11 @@ export default function DocumentMenu({
             entry: { uri, name, kind: 'file' },
           }),
         ),
+    },
+    {
+      label: 'Settings',
+      icon: Settings,
+      onSelect: () => navigation.navigate('Settings'),
     },
   ];
   if (isWideLayout) {

@@ -2,7 +2,6 @@ import { FlashList } from '@shopify/flash-list';
 import FolderPlus from 'lucide-react-native/icons/folder-plus';
 import { useState, type ReactElement } from 'react';
 import { RefreshControl, StyleSheet } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { refreshLibrary } from '../../library/listings';
 import { addFolder } from '../../library/roots';
 import { selectTreeRows } from '../../library/selectors';
@@ -12,6 +11,7 @@ import { radius, space } from '../../theme/tokens';
 import { usePalette } from '../../theme/usePalette';
 import Card from '../Card';
 import ListRow from '../ListRow';
+import { useBottomPadding } from '../useBottomPadding';
 import EntryRowView from './EntryRowView';
 import RootRowView from './RootRowView';
 import StatusRowView from './StatusRowView';
@@ -38,7 +38,7 @@ function renderRowContent(row: TreeRow): ReactElement {
 export default function FolderTree({ header }: FolderTreeProps): ReactElement {
   const dispatch = useAppDispatch();
   const palette = usePalette();
-  const insets = useSafeAreaInsets();
+  const bottomPadding = useBottomPadding(BOTTOM_PADDING);
   const rows = useAppSelector(selectTreeRows);
   const [isRefreshing, setIsRefreshing] = useState(false);
 
@@ -74,7 +74,7 @@ export default function FolderTree({ header }: FolderTreeProps): ReactElement {
       }
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"
-      contentContainerStyle={{ paddingBottom: insets.bottom + BOTTOM_PADDING }}
+      contentContainerStyle={bottomPadding}
       refreshControl={
         <RefreshControl
           refreshing={isRefreshing}

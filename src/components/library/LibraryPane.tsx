@@ -1,5 +1,7 @@
+import ArrowDownUp from 'lucide-react-native/icons/arrow-down-up';
 import FolderPlus from 'lucide-react-native/icons/folder-plus';
 import Plus from 'lucide-react-native/icons/plus';
+import Settings from 'lucide-react-native/icons/settings';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -9,20 +11,25 @@ import {
   selectAccessibleFolders,
   selectFolders,
 } from '../../library/selectors';
+import { useAppNavigation } from '../../navigation/routes';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { modalOpened } from '../../store/modalSlice';
 import { space } from '../../theme/tokens';
 import AppLogo from '../AppLogo';
 import Button from '../Button';
 import EmptyState from '../EmptyState';
+import IconButton from '../IconButton';
+import MenuButton from '../modal/MenuButton';
 import ScreenHeader from '../ScreenHeader';
 import SectionLabel from '../SectionLabel';
 import FolderTree from './FolderTree';
+import RecentFiles from './RecentFiles';
 import UnsavedFiles from './UnsavedFiles';
 
 /** The Library: a whole screen on a phone, and the sidebar in the wide layout. */
 export default function LibraryPane(): ReactElement {
   const dispatch = useAppDispatch();
+  const navigation = useAppNavigation();
   const insets = useSafeAreaInsets();
   const isEmpty = useAppSelector(
     state =>
@@ -35,7 +42,20 @@ export default function LibraryPane(): ReactElement {
 
   return (
     <View style={styles.pane}>
-      <ScreenHeader title="Birchmark" />
+      <ScreenHeader title="Birchmark">
+        {!isEmpty && (
+          <MenuButton
+            icon={ArrowDownUp}
+            label="Sort"
+            createRequest={anchor => ({ type: 'sortMenu', anchor })}
+          />
+        )}
+        <IconButton
+          icon={Settings}
+          label="Settings"
+          onPress={() => navigation.navigate('Settings')}
+        />
+      </ScreenHeader>
       {isEmpty ? (
         <EmptyState
           illustration={<AppLogo size={96} />}
@@ -53,6 +73,7 @@ export default function LibraryPane(): ReactElement {
           header={
             <>
               <UnsavedFiles />
+              <RecentFiles />
               <SectionLabel text="Folders" />
             </>
           }

@@ -1,7 +1,6 @@
 import { createContext, useContext, useEffect, useRef, useState } from 'react';
-import { Animated, Easing, Platform } from 'react-native';
-import { useReducedMotion } from 'react-native-reanimated';
-import { MOTION_DURATION_MS } from '../../theme/tokens';
+import { Animated, Platform } from 'react-native';
+import { animateValue, useMotionDuration } from '../../theme/motion';
 
 /** Closes the modal, then calls `onDismissed`. */
 export type DismissModal = (onDismissed?: () => void) => void;
@@ -28,28 +27,14 @@ export function useEnclosingModal(): ModalTransition {
   return transition;
 }
 
-function animateProgress(
-  progress: Animated.Value,
-  toValue: number,
-  duration: number,
-  onEnd?: () => void,
-): void {
-  Animated.timing(progress, {
-    toValue,
-    duration,
-    easing: Easing.out(Easing.cubic),
-    useNativeDriver: Platform.select({ native: true, default: false }),
-  }).start(onEnd);
-}
-
 export function useModalTransition(onClose: () => void): ModalTransition {
-  const durationMs = useReducedMotion() ? 0 : MOTION_DURATION_MS;
+  const durationMs = useMotionDuration();
   const [progress] = useState(() => new Animated.Value(0));
   const [isVisible, setIsVisible] = useState(true);
   const dismissal = useRef<{ onDismissed?: () => void }>(null);
 
   useEffect(
-    () => animateProgress(progress, 1, durationMs),
+    () => animateValue(progress, 1, durationMs),
     [progress, durationMs],
   );
 
@@ -64,7 +49,7 @@ export function useModalTransition(onClose: () => void): ModalTransition {
     }
     dismissal.current = { onDismissed };
     // iOS cannot present another modal or a system picker until this one reports `onDismiss`.
-    animateProgress(
+    animateValue(
       progress,
       0,
       durationMs,
@@ -76,7 +61,7 @@ export function useModalTransition(onClose: () => void): ModalTransition {
     isVisible,
     progress,
     dismissModal,
-    restoreModal: () => animateProgress(progress, 1, durationMs),
+    restoreModal: () => animateValue(progress, 1, durationMs),
     finishDismissal,
   };
 }
