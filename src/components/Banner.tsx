@@ -16,7 +16,7 @@ const toneColors = {
   error: { container: 'errorContainer', content: 'onErrorContainer' },
 } satisfies Record<string, { container: ColorRole; content: ColorRole }>;
 
-interface BannerProps {
+export interface BannerProps {
   tone: keyof typeof toneColors;
   icon?: LucideIcon;
   message: string;

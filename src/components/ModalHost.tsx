@@ -5,6 +5,7 @@ import DiscardEditsDialog from './document/DiscardEditsDialog';
 import DocumentMenu from './document/DocumentMenu';
 import HeadingsSheet from './document/HeadingsSheet';
 import MissingNoteDialog from './document/MissingNoteDialog';
+import ClearHistoryDialog from './history/ClearHistoryDialog';
 import CreateEntryDialog from './library/CreateEntryDialog';
 import DeleteEntryDialog from './library/DeleteEntryDialog';
 import EntryMenu from './library/EntryMenu';
@@ -34,6 +35,8 @@ export default function ModalHost(): ReactElement | null {
       return <DocumentMenu {...request} />;
     case 'headings':
       return <HeadingsSheet />;
+    case 'clearHistory':
+      return <ClearHistoryDialog />;
     case 'missingNote':
       return <MissingNoteDialog {...request} />;
     case 'discardEdits':

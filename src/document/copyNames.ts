@@ -19,3 +19,12 @@ export function getConflictCopyName(
 ): NameTemplate {
   return getCopyName(fileName, `conflict ${format(date, 'yyyy-MM-dd HHmm')}`);
 }
+
+/** Returns the original's name without its extension, or null if `fileName` is not a conflict copy's. */
+export function getOriginalStem(fileName: string): string | null {
+  return (
+    /^(.+) \(conflict \d{4}-\d\d-\d\d \d{4}\)( \d+)?\.md$/.exec(
+      fileName,
+    )?.[1] ?? null
+  );
+}

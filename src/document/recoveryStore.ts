@@ -1,6 +1,7 @@
 import { nanoid } from '@reduxjs/toolkit';
 import pLimit from 'p-limit';
 import type { PrivateFileStore } from '../services/PrivateFileStore';
+import { deleteUnreferencedFiles } from '../storage/deleteUnreferencedFiles';
 import type { JsonStorage } from '../storage/jsonStorage';
 import { logFailure } from '../utils/logFailure';
 import { isWithinUri, type UriRename } from '../utils/uri';
@@ -31,23 +32,28 @@ export class RecoveryStore {
   /** Returns the files that have a record, and deletes recovery files that have none. */
   loadUris(): Promise<string[]> {
     return this.runSerially(async () => {
-      const fileNamesByUri = new Map<string, string>();
       try {
-        const uris = await this.storage.listUris(KEY_PREFIX);
-        for (const uri of uris) {
-          const fileName = await this.readFileName(uri);
-          if (fileName) {
-            fileNamesByUri.set(uri, fileName);
-          }
+        const { valuesByUri, isComplete } = await this.storage.readValuesByUri(
+          KEY_PREFIX,
+          recoveryRecordSchema,
+        );
+        if (isComplete) {
+          const fileNames = [...valuesByUri.values()].map(
+            ({ fileName }) => fileName,
+          );
+          await Promise.allSettled([
+            deleteUnreferencedFiles(
+              this.privateFiles,
+              FILE_NAME_PREFIX,
+              fileNames,
+            ),
+          ]);
         }
-        // The file of an unreadable record would look unreferenced.
-        if (fileNamesByUri.size === uris.length) {
-          await this.deleteFilesExcept([...fileNamesByUri.values()]);
-        }
+        return [...valuesByUri.keys()];
       } catch (error) {
         logFailure('loadUris', error);
+        return [];
       }
-      return [...fileNamesByUri.keys()];
     });
   }
 
@@ -118,16 +124,5 @@ export class RecoveryStore {
       recoveryRecordSchema,
     );
     return record?.fileName ?? null;
-  }
-
-  private async deleteFilesExcept(keptFileNames: string[]): Promise<void> {
-    for (const fileName of await this.privateFiles.listFileNames()) {
-      if (
-        fileName.startsWith(FILE_NAME_PREFIX) &&
-        !keptFileNames.includes(fileName)
-      ) {
-        await this.privateFiles.deleteFile(fileName);
-      }
-    }
   }
 }

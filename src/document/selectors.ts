@@ -25,6 +25,10 @@ export function selectActiveDocument(
   return selectDocument(state, state.document.activeDocumentId);
 }
 
+export function selectActiveText(state: RootState): string {
+  return selectActiveDocument(state)?.text ?? '';
+}
+
 export function selectIsDocumentReady(state: RootState): boolean {
   return state.document.activeDocumentId !== null;
 }

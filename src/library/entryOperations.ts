@@ -1,5 +1,6 @@
 import { loadActiveDocument } from '../document/loadDocument';
 import { selectReservedNames } from '../document/selectors';
+import { recordDeletion } from '../history/recordSnapshots';
 import { getFileErrorCode } from '../services/FileError';
 import { snackbarShown } from '../store/snackbarSlice';
 import type { AsyncAppThunk } from '../store/types';
@@ -126,6 +127,7 @@ export function deleteEntry({
   return (dispatch, _getState, { files, fileQueue, recoveryStore }) =>
     fileQueue.enqueueTask([uri], async () => {
       try {
+        await dispatch(recordDeletion({ uri, name, kind }));
         await files.deleteEntry(uri);
         dispatch(entryDeleted(uri));
         await recoveryStore

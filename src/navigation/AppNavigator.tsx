@@ -10,8 +10,12 @@ import SnackbarHost from '../components/SnackbarHost';
 import { selectActiveUri } from '../document/selectors';
 import AppSettingsScreen from '../screens/AppSettingsScreen';
 import BundledDocumentScreen from '../screens/BundledDocumentScreen';
+import ConflictComparisonScreen from '../screens/ConflictComparisonScreen';
 import DocumentScreen from '../screens/DocumentScreen';
 import LibraryScreen from '../screens/LibraryScreen';
+import RecentlyDeletedScreen from '../screens/RecentlyDeletedScreen';
+import VersionHistoryScreen from '../screens/VersionHistoryScreen';
+import VersionScreen from '../screens/VersionScreen';
 import { useAppSelector } from '../store/hooks';
 import { darkPalette } from '../theme/palette';
 import { useIsWideLayout } from '../theme/useIsWideLayout';
@@ -65,6 +69,16 @@ export default function AppNavigator(): ReactElement {
         <Stack.Screen
           name="BundledDocument"
           component={BundledDocumentScreen}
+        />
+        <Stack.Screen name="VersionHistory" component={VersionHistoryScreen} />
+        <Stack.Screen name="Version" component={VersionScreen} />
+        <Stack.Screen
+          name="ConflictComparison"
+          component={ConflictComparisonScreen}
+        />
+        <Stack.Screen
+          name="RecentlyDeleted"
+          component={RecentlyDeletedScreen}
         />
       </Stack.Navigator>
       <SnackbarHost />

@@ -4,6 +4,7 @@ import DetailScreen from '../components/DetailScreen';
 import SectionLabel from '../components/SectionLabel';
 import AboutCard from '../components/settings/AboutCard';
 import EditorSettings from '../components/settings/EditorSettings';
+import HistorySettings from '../components/settings/HistorySettings';
 import ThemeSettings from '../components/settings/ThemeSettings';
 import { useBottomPadding } from '../components/useBottomPadding';
 
@@ -16,6 +17,8 @@ export default function AppSettingsScreen(): ReactElement {
         <ThemeSettings />
         <SectionLabel text="Editor" />
         <EditorSettings />
+        <SectionLabel text="History" />
+        <HistorySettings />
         <SectionLabel text="About" />
         <AboutCard />
       </ScrollView>

@@ -57,6 +57,22 @@ export class JsonStorage {
     return this.runSerially(() => this.readUris(keyPrefix));
   }
 
+  /** Reads every `<keyPrefix><uri>` value. `isComplete` is false if any of them could not be read. */
+  async readValuesByUri<Value>(
+    keyPrefix: string,
+    schema: ZodType<Value>,
+  ): Promise<{ valuesByUri: Map<string, Value>; isComplete: boolean }> {
+    const uris = await this.listUris(keyPrefix);
+    const valuesByUri = new Map<string, Value>();
+    for (const uri of uris) {
+      const value = await this.readValue(keyPrefix + uri, schema);
+      if (value !== null) {
+        valuesByUri.set(uri, value);
+      }
+    }
+    return { valuesByUri, isComplete: valuesByUri.size === uris.length };
+  }
+
   /** Moves the `<keyPrefix><uri>` values of a renamed entry and its descendants. */
   moveValues(keyPrefix: string, rename: UriRename): Promise<void> {
     return this.runSerially(async () => {

@@ -6,6 +6,9 @@ import {
 import { startAutosave } from '../document/autosave';
 import { RecoveryStore } from '../document/recoveryStore';
 import { startEditorUpdates } from '../editor/editorConnection';
+import { HistoryStore } from '../history/historyStore';
+import { startOverwriteDetection } from '../history/overwriteDetection';
+import { startSnapshotRecording } from '../history/recordSnapshots';
 import { createFileAccess } from '../library/fileAccess';
 import { FileQueue } from '../library/fileQueue';
 import { FileIndex } from '../links/fileIndex';
@@ -37,6 +40,7 @@ export async function createAppStore(services: AppServices): Promise<AppStore> {
     files,
     fileIndex: new FileIndex(files),
     fileQueue: new FileQueue(),
+    historyStore: new HistoryStore(storage, services.privateFileStore),
     recoveryStore: new RecoveryStore(storage, services.privateFileStore),
     pages: { editor: null, renderer: null },
   };
@@ -52,6 +56,8 @@ export async function createAppStore(services: AppServices): Promise<AppStore> {
   startPersistence(startListening);
   startThemeUpdates(startListening);
   startAutosave(startListening);
+  startSnapshotRecording(startListening);
+  startOverwriteDetection(startListening);
   startEditorUpdates(startListening);
   // In this order, so that a preview that reappears gets its text before its scroll line.
   startPreviewUpdates(startListening);

@@ -19,6 +19,7 @@ export type ModalRequest =
   | { type: 'sortMenu'; anchor: Anchor }
   | { type: 'documentMenu'; uri: string; anchor: Anchor }
   | { type: 'headings' }
+  | { type: 'clearHistory' }
   | { type: 'missingNote'; uri: string }
   | { type: 'discardEdits'; uri: string }
   | {

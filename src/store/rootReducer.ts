@@ -1,6 +1,7 @@
 import { combineSlices } from '@reduxjs/toolkit';
 import { documentSlice } from '../document/documentSlice';
 import { editorSlice } from '../editor/editorSlice';
+import { overwriteNoticeSlice } from '../history/overwriteNoticeSlice';
 import { librarySlice } from '../library/librarySlice';
 import { recentFilesSlice } from '../library/recentFilesSlice';
 import { settingsSlice } from '../settings/settingsSlice';
@@ -13,6 +14,7 @@ export const rootReducer = combineSlices(
   editorSlice,
   librarySlice,
   modalSlice,
+  overwriteNoticeSlice,
   recentFilesSlice,
   settingsSlice,
   snackbarSlice,

@@ -8,6 +8,7 @@ import type { EditorPageApi } from '../bridge/editorApi';
 import type { PageConnection } from '../bridge/pageApi';
 import type { RendererPageApi } from '../bridge/rendererApi';
 import type { RecoveryStore } from '../document/recoveryStore';
+import type { HistoryStore } from '../history/historyStore';
 import type { FileAccess } from '../library/fileAccess';
 import type { FileQueue } from '../library/fileQueue';
 import type { FileIndex } from '../links/fileIndex';
@@ -21,6 +22,7 @@ export interface StoreContext extends AppServices {
   fileIndex: FileIndex;
   fileQueue: FileQueue;
   storage: JsonStorage;
+  historyStore: HistoryStore;
   recoveryStore: RecoveryStore;
   /** A page is null while it is unmounted or still loading. */
   pages: {

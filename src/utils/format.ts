@@ -24,11 +24,23 @@ export function formatMegabytes(byteCount: number): string {
   return `${formatNumber(Math.ceil((byteCount / BYTES_PER_MEGABYTE) * 10) / 10)} MB`;
 }
 
+export function formatTimeOfDay(timestamp: number): string {
+  return format(timestamp, 'H:mm');
+}
+
+/** Returns "Today", "Yesterday" or a date such as "Mon, Jan 4". */
+export function formatDay(timestamp: number, now = Date.now()): string {
+  return (
+    ['Today', 'Yesterday'][differenceInCalendarDays(now, timestamp)] ??
+    format(timestamp, 'EEE, MMM d')
+  );
+}
+
 /** Returns the shortest unambiguous form: "9:38", "Mon", "Jan 2" or "Jan 2, 2025". */
 export function formatShortDate(timestamp: number, now = Date.now()): string {
   const dayCount = differenceInCalendarDays(now, timestamp);
   if (dayCount === 0) {
-    return format(timestamp, 'H:mm');
+    return formatTimeOfDay(timestamp);
   }
   if (dayCount > 0 && dayCount < 7) {
     return format(timestamp, 'EEE');

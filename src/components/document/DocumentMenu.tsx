@@ -1,10 +1,14 @@
+import FileDiff from 'lucide-react-native/icons/file-diff';
+import RotateCcwClock from 'lucide-react-native/icons/rotate-ccw-clock';
 import Settings from 'lucide-react-native/icons/settings';
 import TextCursorInput from 'lucide-react-native/icons/text-cursor-input';
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
+import { getOriginalStem } from '../../document/copyNames';
 import { closeDocument } from '../../document/openDocument';
+import { selectIsDocumentReady } from '../../document/selectors';
 import { useAppNavigation } from '../../navigation/routes';
-import { useAppDispatch } from '../../store/hooks';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { modalOpened, type Anchor } from '../../store/modalSlice';
 import { useIsWideLayout } from '../../theme/useIsWideLayout';
 import { getEntryName } from '../../utils/uri';
@@ -23,9 +27,26 @@ export default function DocumentMenu({
   const dispatch = useAppDispatch();
   const navigation = useAppNavigation();
   const isWideLayout = useIsWideLayout();
+  const isReady = useAppSelector(selectIsDocumentReady);
   const name = getEntryName(uri);
 
-  const items: MenuItem[] = [
+  const items: MenuItem[] = [];
+  if (isReady) {
+    items.push({
+      label: 'Version history',
+      icon: RotateCcwClock,
+      onSelect: () => navigation.navigate('VersionHistory'),
+    });
+  }
+  if (isReady && getOriginalStem(name) !== null) {
+    items.push({
+      label: 'Compare with original',
+      icon: FileDiff,
+      onSelect: () =>
+        navigation.navigate('ConflictComparison', { copyUri: uri }),
+    });
+  }
+  items.push(
     {
       label: 'Rename',
       icon: TextCursorInput,
@@ -42,7 +63,7 @@ export default function DocumentMenu({
       icon: Settings,
       onSelect: () => navigation.navigate('Settings'),
     },
-  ];
+  );
   if (isWideLayout) {
     items.push({
       label: 'Close file',

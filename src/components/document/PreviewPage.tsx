@@ -2,7 +2,7 @@ import Eye from 'lucide-react-native/icons/eye';
 import { useCallback, type ReactElement } from 'react';
 import type { PageConnection } from '../../bridge/pageApi';
 import type { RendererPageApi } from '../../bridge/rendererApi';
-import { selectActiveDocument } from '../../document/selectors';
+import { selectActiveText } from '../../document/selectors';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { space } from '../../theme/tokens';
 import {
@@ -18,9 +18,7 @@ import Snackbar from '../Snackbar';
 
 export default function PreviewPage(): ReactElement {
   const dispatch = useAppDispatch();
-  const isBlank = useAppSelector(
-    state => !/\S/.test(selectActiveDocument(state)?.text ?? ''),
-  );
+  const isBlank = useAppSelector(state => !/\S/.test(selectActiveText(state)));
   const isRendered = useAppSelector(
     state => state.view.renderedDocumentId === state.document.activeDocumentId,
   );

@@ -10,12 +10,12 @@ import DialogActions from '../modal/DialogActions';
 const messages = {
   file: {
     consequence:
-      'The file is deleted from its folder, and from every device that syncs it.',
+      'The file is deleted from its folder, and from every device that syncs it. Look for it later under Settings, Recently deleted.',
     unsavedEdits: 'This file has unsaved edits. They are deleted too.',
   },
   folder: {
     consequence:
-      "Everything in this folder is deleted, including images and other files that Birchmark doesn't show.",
+      "Everything in this folder is deleted, including images and other files that Birchmark doesn't show. Only its notes go to Recently deleted.",
     unsavedEdits:
       'A file in this folder has unsaved edits. They are deleted too.',
   },

@@ -1,0 +1,63 @@
+import { isAnyOf } from '@reduxjs/toolkit';
+import { documentActions } from '../document/documentSlice';
+import { selectActiveDocument, selectActiveUri } from '../document/selectors';
+import type { AsyncAppThunk, StartListening } from '../store/types';
+import { parseContent } from '../text/textCodec';
+import { logFailure } from '../utils/logFailure';
+import { overwriteNoticeChanged } from './overwriteNoticeSlice';
+
+function hasDroppedLines(savedText: string, currentText: string): boolean {
+  if (currentText.startsWith(savedText)) {
+    return false;
+  }
+  const currentLines = new Set(currentText.split('\n'));
+  return savedText
+    .split('\n')
+    .some(line => line.trim() !== '' && !currentLines.has(line));
+}
+
+/** When two devices save offline, the cloud drive keeps one version and no save ever sees a conflict. */
+export function startOverwriteDetection(startListening: StartListening): void {
+  startListening({
+    matcher: isAnyOf(
+      documentActions.documentOpened,
+      documentActions.documentReloaded,
+    ),
+    effect: async (
+      _action,
+      { dispatch, getState, extra: { historyStore } },
+    ) => {
+      const document = selectActiveDocument(getState());
+      if (!document || getState().overwriteNotice) {
+        return;
+      }
+      const lastSave = await historyStore.findLastSave(document.uri);
+      if (!lastSave || lastSave.isResolved) {
+        return;
+      }
+      const savedText = parseContent(
+        await historyStore.readContent(lastSave),
+      ).text;
+      if (
+        getState().document.activeDocumentId === document.documentId &&
+        hasDroppedLines(savedText, document.base.text)
+      ) {
+        dispatch(overwriteNoticeChanged(lastSave));
+      }
+    },
+  });
+}
+
+/** Hides the notice, also for later launches. */
+export function dismissOverwriteNotice(): AsyncAppThunk {
+  return async (dispatch, getState, { historyStore }) => {
+    const snapshot = getState().overwriteNotice;
+    const uri = selectActiveUri(getState());
+    dispatch(overwriteNoticeChanged(null));
+    if (snapshot && uri) {
+      await historyStore
+        .resolveSnapshot({ ...snapshot, uri })
+        .catch((error: unknown) => logFailure('resolveSnapshot', error));
+    }
+  };
+}
