@@ -52,8 +52,9 @@ export function selectPreviousCell({
 /**
  * Puts the caret on an empty paragraph below the table, adding only the lines that are missing.
  * Markdown reads text directly below a table as a row, so a blank line comes first.
+ * Rows after the offset `from` are deleted.
  */
-export function exitTable(table: Table): TransactionSpec {
+export function exitTable(table: Table, from = table.to): TransactionSpec {
   const { doc } = table;
   const prefix = getRowPrefix(table);
   const separator = `\n${prefix.trimEnd()}`;
@@ -73,9 +74,9 @@ export function exitTable(table: Table): TransactionSpec {
     lineNumber === lastLineNumber + 3 ||
     (to < doc.length && !isBlankLine(doc.line(lineNumber + 1).text));
   const insert = paragraph + (hasClosingSeparator ? separator : '');
-  const isUnchanged = doc.sliceString(table.to, to) === insert;
+  const isUnchanged = doc.sliceString(from, to) === insert;
   return {
-    changes: isUnchanged ? [] : { from: table.to, to, insert },
-    selection: { anchor: table.to + paragraph.length },
+    changes: isUnchanged ? [] : { from, to, insert },
+    selection: { anchor: from + paragraph.length },
   };
 }

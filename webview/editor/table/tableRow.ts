@@ -94,3 +94,8 @@ export function formatRow(cellSources: string[]): string {
 export function repeatCell(cellSource: string, count: number): string[] {
   return Array.from({ length: count }, () => cellSource);
 }
+
+/** Returns the end of the cell's text, or `caret` where it follows spaces that were just typed. */
+export function getEditableEnd(cell: Cell, caret: number): number {
+  return caret > cell.textTo && caret <= cell.to ? caret : cell.textTo;
+}

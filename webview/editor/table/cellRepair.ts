@@ -1,0 +1,60 @@
+import type { ChangeDesc, Text } from '@codemirror/state';
+import type { TextChange } from '../../../src/text/textChange';
+import type { CellLocation } from './tableModel';
+import type { Cell } from './tableRow';
+
+/** A cell whose range is known although its edited text may no longer parse as one cell. */
+export interface EditedCell extends Pick<
+  Cell,
+  'from' | 'to' | 'hasPipeBefore' | 'hasPipeAfter'
+> {
+  isHeader: boolean;
+}
+
+const unescapedPipes = /(?<!\\)\|/g;
+// The editor's parser also splits at "\\|", and sees no table if the header has an extra cell.
+const unescapedHeaderPipes = /(?<=(?<!\\)(?:\\\\)*)\|/g;
+
+// Without a leading pipe, a row that starts like this loses its first cell or becomes another block.
+const blockStart =
+  /^(?:$|[\s><]|(?:#+|[-+*]|\d+[.)])(?:\s|$)|[-*_ ]{3,}$|```|~~~|\$\$|\[.*\]:)/;
+
+export function createEditedCell({
+  cell,
+  rowIndex,
+}: Pick<CellLocation, 'cell' | 'rowIndex'>): EditedCell {
+  const { from, to, hasPipeBefore, hasPipeAfter } = cell;
+  return { from, to, hasPipeBefore, hasPipeAfter, isHeader: rowIndex === 0 };
+}
+
+export function mapEditedCell(
+  cell: EditedCell,
+  changes: ChangeDesc,
+): EditedCell {
+  const from = changes.mapPos(cell.from, -1);
+  return { ...cell, from, to: changes.mapPos(cell.to, 1) };
+}
+
+/** Returns the insertions that make the range of `cell` in `doc` parse as exactly one cell. */
+export function listCellRepairs(doc: Text, cell: EditedCell): TextChange[] {
+  const source = doc.sliceString(cell.from, cell.to);
+  const repairs: TextChange[] = [];
+  function insertText(from: number, insert: string): void {
+    repairs.push({ from, to: from, insert });
+  }
+
+  if (!cell.hasPipeBefore && blockStart.test(source)) {
+    insertText(cell.from, '| ');
+  }
+  const pipes = cell.isHeader ? unescapedHeaderPipes : unescapedPipes;
+  for (const { index } of source.matchAll(pipes)) {
+    insertText(cell.from + index, '\\');
+  }
+  if (cell.hasPipeAfter && source.endsWith('\\')) {
+    insertText(cell.to, ' ');
+  }
+  if (!cell.hasPipeAfter && source.trim() === '') {
+    insertText(cell.to, ' |');
+  }
+  return repairs;
+}

@@ -1,0 +1,123 @@
+import {
+  StateEffect,
+  StateField,
+  type EditorState,
+  type Extension,
+  type Transaction,
+} from '@codemirror/state';
+import { ViewPlugin, type EditorView } from '@codemirror/view';
+import {
+  createEditedCell,
+  listCellRepairs,
+  mapEditedCell,
+  type EditedCell,
+} from './cellRepair';
+import { findCell } from './tableModel';
+
+const repairEffect = StateEffect.define();
+
+export function isComposition(transaction: Transaction): boolean {
+  return transaction.isUserEvent('input.type.compose');
+}
+
+/** The cell that holds composed text, which stays exactly as the IME wrote it until it is committed. */
+const composedCellField = StateField.define<EditedCell | null>({
+  create: () => null,
+  update(cell, transaction): EditedCell | null {
+    if (transaction.effects.some(effect => effect.is(repairEffect))) {
+      return null;
+    }
+    if (!transaction.docChanged) {
+      return cell;
+    }
+    const composedCell = findComposedCell(transaction);
+    return composedCell && mapEditedCell(composedCell, transaction.changes);
+  },
+});
+
+function findEnclosingCell(
+  state: EditorState,
+  from: number,
+  to: number,
+): EditedCell | null {
+  const location = findCell(state, from);
+  const candidates = [
+    state.field(composedCellField, false),
+    location && createEditedCell(location),
+  ];
+  return (
+    candidates.find(cell => cell && cell.from <= from && to <= cell.to) ?? null
+  );
+}
+
+/** Returns the cell, in the start state, if `transaction` is a composition that stays inside one. */
+export function findComposedCell(transaction: Transaction): EditedCell | null {
+  let cell: EditedCell | null = null;
+  if (isComposition(transaction)) {
+    transaction.changes.iterChanges((from, to, _newFrom, _newTo, inserted) => {
+      cell =
+        inserted.lines === 1
+          ? findEnclosingCell(transaction.startState, from, to)
+          : null;
+    });
+  }
+  return cell;
+}
+
+/** The browser would merge the cells' elements, and undoing that would end the composition. */
+function clearSelectedCells(view: EditorView): void {
+  const { state } = view;
+  const { from, to, empty } = state.selection.main;
+  if (
+    !empty &&
+    !findEnclosingCell(state, from, to) &&
+    (findCell(state, from) ?? findCell(state, to))
+  ) {
+    view.dispatch(state.replaceSelection(''), {
+      userEvent: 'delete.selection',
+    });
+  }
+}
+
+const repairPlugin = ViewPlugin.define(
+  view => {
+    let timer: number | undefined;
+
+    function repairCell(): void {
+      const cell = view.state.field(composedCellField);
+      if (cell && !view.compositionStarted) {
+        view.dispatch({
+          changes: listCellRepairs(view.state.doc, cell),
+          effects: repairEffect.of(null),
+          // Joins the composition's undo step.
+          userEvent: 'input.type.compose',
+          filter: false,
+        });
+      }
+    }
+
+    // The last change of a composition can arrive before or after `compositionend`.
+    function scheduleRepair(): void {
+      if (view.state.field(composedCellField)) {
+        window.clearTimeout(timer);
+        timer = window.setTimeout(repairCell);
+      }
+    }
+
+    return {
+      scheduleRepair,
+      update: scheduleRepair,
+      destroy: () => window.clearTimeout(timer),
+    };
+  },
+  {
+    eventObservers: {
+      compositionstart: (_event, view) => clearSelectedCells(view),
+      compositionend() {
+        this.scheduleRepair();
+      },
+    },
+  },
+);
+
+export const compositionRepair: Extension = [composedCellField, repairPlugin];

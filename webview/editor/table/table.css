@@ -1,0 +1,115 @@
+.cm-table {
+  /* The width of the one padding space that each cell shows. */
+  --spaceWidth: 0.28em;
+
+  /* Without containment, a wide table would widen the whole document. */
+  contain: inline-size;
+  overflow: auto hidden;
+  border: 1px solid var(--outlineVariant);
+  border-radius: var(--blockRadius);
+  font-size: 0.9375em;
+}
+
+.monospace .cm-table {
+  --spaceWidth: 1ch;
+}
+
+.cm-editor .cm-table .cm-line.cm-tableRow {
+  position: relative;
+  display: grid;
+  padding: 0;
+  border-top: 1px solid var(--outlineVariant);
+  /* One right-to-left cell must not reverse the columns of its row. */
+  direction: ltr;
+
+  &.cm-tableHeader {
+    border-top: none;
+    background: var(--surfaceContainerLow);
+    font-weight: 600;
+  }
+}
+
+.cm-tableDelimiter {
+  height: 0;
+  overflow: hidden;
+  visibility: hidden;
+}
+
+.cm-tableCell {
+  padding: 8px 12px;
+  text-indent: calc(-1 * var(--spaceWidth));
+  white-space: pre-wrap;
+}
+
+.cm-tableCell-left {
+  text-align: left;
+}
+
+.cm-tableCell-center {
+  text-align: center;
+}
+
+.cm-tableCell-right {
+  text-align: right;
+}
+
+.cm-tableCell-excess {
+  color: var(--syntaxMarker);
+}
+
+/* With `display: none`, browsers send input to the wrong cell. */
+.cm-tableSyntax,
+.cm-tableSyntax * {
+  color: transparent !important;
+  font-size: 1px !important;
+  letter-spacing: calc(-1 * var(--spaceWidth));
+}
+
+.cm-tablePadding {
+  padding-inline-start: var(--spaceWidth);
+}
+
+.cm-focused .cm-tableActiveRow::after {
+  content: '';
+  position: absolute;
+  grid-column: var(--activeColumn) / span 1;
+  inset: 0;
+  border: 2px solid var(--primary);
+  border-radius: 6px;
+  pointer-events: none;
+}
+
+.cm-tableMissingCell,
+.cm-tableExit {
+  border: none;
+  background: none;
+  color: var(--syntaxMarker);
+  font: inherit;
+  text-align: start;
+  cursor: pointer;
+
+  &::before {
+    content: '+';
+  }
+
+  &:active {
+    background: var(--surfaceContainerHigh);
+  }
+}
+
+.cm-tableMissingCell {
+  padding: 8px 12px;
+}
+
+.cm-tableExit {
+  display: flex;
+  align-items: center;
+  gap: 8px;
+  width: 100%;
+  min-height: 48px;
+  padding: 0 12px;
+  border-radius: var(--blockRadius);
+  color: var(--primary);
+  font-size: 0.875rem;
+  font-weight: 600;
+}

@@ -1,0 +1,21 @@
+import type { Extension } from '@codemirror/state';
+import { activeCell } from './activeCell';
+import { caretRules } from './caretRules';
+import { compositionRepair } from './compositionRepair';
+import { editRules } from './editRules';
+import { exitButton } from './exitButton';
+import { gridView } from './gridView';
+import { tableKeymap } from './tableKeymap';
+import './table.css';
+
+/** Rich mode's editable tables. */
+export const tableGrid: Extension = [
+  gridView,
+  activeCell,
+  exitButton,
+  tableKeymap,
+  compositionRepair,
+  // Transaction filters run last to first, so the caret is placed after an edit is rewritten.
+  caretRules,
+  editRules,
+];
