@@ -5,6 +5,7 @@ import DiscardEditsDialog from './document/DiscardEditsDialog';
 import DocumentMenu from './document/DocumentMenu';
 import HeadingsSheet from './document/HeadingsSheet';
 import MissingNoteDialog from './document/MissingNoteDialog';
+import UnsavedChangesDialog from './document/UnsavedChangesDialog';
 import ClearHistoryDialog from './history/ClearHistoryDialog';
 import CreateEntryDialog from './library/CreateEntryDialog';
 import DeleteEntryDialog from './library/DeleteEntryDialog';
@@ -37,6 +38,8 @@ export default function ModalHost(): ReactElement | null {
       return <HeadingsSheet />;
     case 'clearHistory':
       return <ClearHistoryDialog />;
+    case 'unsavedChanges':
+      return <UnsavedChangesDialog {...request} />;
     case 'missingNote':
       return <MissingNoteDialog {...request} />;
     case 'discardEdits':

@@ -1,7 +1,7 @@
 import { AppState } from 'react-native';
 import type { StartListening } from '../store/types';
 import { documentActions } from './documentSlice';
-import { saveDocument } from './saveDocument';
+import { saveAllDocuments, saveDocument } from './saveDocument';
 
 export const AUTOSAVE_DELAY_MS = 1000;
 export const MAX_AUTOSAVE_DELAY_MS = 5000;
@@ -14,6 +14,12 @@ export function startAutosave(startListening: StartListening): void {
     string,
     { idleTimer: Timer; deadlineTimer: Timer }
   >();
+
+  startListening({
+    predicate: (_action, state, previous) =>
+      state.settings.autosave && !previous.settings.autosave,
+    effect: (_action, { dispatch }) => dispatch(saveAllDocuments()),
+  });
 
   startListening({
     actionCreator: documentActions.documentEdited,

@@ -9,8 +9,8 @@ import { getEntryName, getParentUri } from '../utils/uri';
 import { getConflictCopyName } from './copyNames';
 import { documentActions } from './documentSlice';
 import { reloadDocument } from './editorSync';
-import { MAX_DOCUMENT_BYTE_COUNT, type OpenDocument } from './model';
-import { decodeDocumentFile } from './readDocumentFile';
+import { type OpenDocument } from './model';
+import { decodeDocumentFile, readBytesOrNull } from './readDocumentFile';
 import { selectActiveUri, selectReservedNames } from './selectors';
 
 /** Returns the copy from the previous save, if nothing else has changed it since. */
@@ -21,9 +21,7 @@ async function findReusableCopy(
   if (!conflictCopy) {
     return null;
   }
-  const bytes = await files
-    .readFile(conflictCopy.uri, MAX_DOCUMENT_BYTE_COUNT)
-    .catch(() => null);
+  const bytes = await readBytesOrNull(files, conflictCopy.uri);
   return bytes && isEncodingOf(bytes, conflictCopy.content)
     ? conflictCopy.uri
     : null;

@@ -1,12 +1,12 @@
 import type { UnknownAction } from '@reduxjs/toolkit';
 import type { AsyncAppThunk } from '../store/types';
-import { isWithinUri } from '../utils/uri';
 import { documentActions } from './documentSlice';
 import { flushEditor } from './editorSync';
 import { loadActiveDocument } from './loadDocument';
-import type { OpenDocument, OpenTarget } from './model';
+import { isDirty, type OpenDocument, type OpenTarget } from './model';
 import { saveDocument } from './saveDocument';
-import { selectActiveDocument, selectActiveUri } from './selectors';
+import { selectActiveDocument } from './selectors';
+import { resolveUnsavedChanges } from './unsavedChanges';
 
 /** Queues the last steps of a document that is no longer active, ahead of any later open of its file. */
 function releaseDocument({
@@ -32,15 +32,28 @@ function releaseDocument({
   };
 }
 
-/** Dispatches `action`, which ends the active document, once the editor's last edits have arrived. */
-function leaveActiveDocument(action: UnknownAction): AsyncAppThunk {
+/**
+ * Dispatches `action`, which replaces the active file by `nextUri`, once the editor's last edits
+ * have arrived. Resolves to false if the user keeps an unsaved document open instead.
+ */
+function leaveActiveDocument(
+  nextUri: string | null,
+  action: UnknownAction,
+): AsyncAppThunk<boolean> {
   return async (dispatch, getState) => {
     await dispatch(flushEditor());
-    const previousDocument = selectActiveDocument(getState());
-    dispatch(action);
-    if (previousDocument && !selectActiveDocument(getState())) {
-      void dispatch(releaseDocument(previousDocument));
+    const document = selectActiveDocument(getState());
+    const isLeaving = document !== undefined && document.uri !== nextUri;
+    const needsChoice =
+      isLeaving && isDirty(document) && !getState().settings.autosave;
+    if (needsChoice && !(await dispatch(resolveUnsavedChanges(document)))) {
+      return false;
     }
+    dispatch(action);
+    if (isLeaving) {
+      void dispatch(releaseDocument(document));
+    }
+    return true;
   };
 }
 
@@ -53,6 +66,7 @@ export function openDocument(
   return async dispatch => {
     await dispatch(
       leaveActiveDocument(
+        uri,
         documentActions.documentRequested({ uri, target, backUris }),
       ),
     );
@@ -73,28 +87,20 @@ export function openLinkedDocument(
   };
 }
 
-export function closeDocument(): AsyncAppThunk {
-  return leaveActiveDocument(documentActions.documentClosed());
-}
-
-export function closeDocumentWithin(directoryUri: string): AsyncAppThunk {
-  return async (dispatch, getState) => {
-    const activeUri = selectActiveUri(getState());
-    if (activeUri !== null && isWithinUri(activeUri, directoryUri)) {
-      await dispatch(closeDocument());
-    }
-  };
+/** Resolves to false if the user cancels. */
+export function closeDocument(): AsyncAppThunk<boolean> {
+  return leaveActiveDocument(null, documentActions.documentClosed());
 }
 
 /** Returns to the file that linked to the active one, or closes the Document screen. */
 export function navigateBack(): AsyncAppThunk {
-  return (dispatch, getState) => {
+  return async (dispatch, getState) => {
     const { backUris } = getState().document;
     const previousUri = backUris.at(-1);
-    return dispatch(
-      previousUri
-        ? openDocument(previousUri, null, backUris.slice(0, -1))
-        : closeDocument(),
-    );
+    if (previousUri) {
+      await dispatch(openDocument(previousUri, null, backUris.slice(0, -1)));
+    } else {
+      await dispatch(closeDocument());
+    }
   };
 }

@@ -29,3 +29,10 @@ export async function readDocumentFile(
     return { code, byteCount: entry?.size ?? undefined };
   }
 }
+
+export function readBytesOrNull(
+  files: FileAccess,
+  uri: string,
+): Promise<Uint8Array | null> {
+  return files.readFile(uri, MAX_DOCUMENT_BYTE_COUNT).catch(() => null);
+}

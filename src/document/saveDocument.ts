@@ -9,11 +9,12 @@ import { getDiskState } from './diskState';
 import { documentActions } from './documentSlice';
 import { flushEditor } from './editorSync';
 import { isDirty, MAX_DOCUMENT_BYTE_COUNT, type OpenDocument } from './model';
+import { readBytesOrNull } from './readDocumentFile';
 import { updateRecovery } from './recovery';
 import { selectActiveUri, selectDocument } from './selectors';
 import { writeDocument } from './writeDocument';
 
-/** Only a save that the user asked for recreates a deleted file. */
+/** Only a save that the user asked for recreates a deleted file, or writes while autosave is off. */
 type SaveTrigger = 'automatic' | 'user';
 
 function reportSaveError(document: OpenDocument, error: unknown): AppThunk {
@@ -64,8 +65,18 @@ function compareAndWrite(
   };
 }
 
+/** What remains of an automatic save while autosave is off. */
+function applyConflictRule(document: OpenDocument): AsyncAppThunk {
+  return async (dispatch, _getState, { files }) => {
+    const diskBytes = await readBytesOrNull(files, document.uri);
+    if (diskBytes && getDiskState(diskBytes, document) === 'external') {
+      await dispatch(keepBothVersions(document, diskBytes));
+    }
+  };
+}
+
 function runSave(document: OpenDocument, trigger: SaveTrigger): AsyncAppThunk {
-  return async dispatch => {
+  return async (dispatch, getState) => {
     const { documentId, uri, text, format } = document;
     const successAction = documentActions.saveSucceeded({
       documentId,
@@ -80,8 +91,12 @@ function runSave(document: OpenDocument, trigger: SaveTrigger): AsyncAppThunk {
       return;
     }
 
-    dispatch(documentActions.saveStarted({ documentId }));
     try {
+      if (trigger === 'automatic' && !getState().settings.autosave) {
+        await dispatch(applyConflictRule(document));
+        return;
+      }
+      dispatch(documentActions.saveStarted({ documentId }));
       if ((await dispatch(compareAndWrite(document, trigger))) === 'saved') {
         dispatch(successAction);
       }

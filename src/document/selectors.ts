@@ -29,6 +29,11 @@ export function selectActiveText(state: RootState): string {
   return selectActiveDocument(state)?.text ?? '';
 }
 
+export function selectIsActiveDocumentDirty(state: RootState): boolean {
+  const document = selectActiveDocument(state);
+  return document !== undefined && isDirty(document);
+}
+
 export function selectIsDocumentReady(state: RootState): boolean {
   return state.document.activeDocumentId !== null;
 }

@@ -10,6 +10,7 @@ import { getParentUri } from '../utils/uri';
 import { getDiskState } from './diskState';
 import { documentActions } from './documentSlice';
 import { MAX_DOCUMENT_BYTE_COUNT, type OpenDocument } from './model';
+import { readBytesOrNull } from './readDocumentFile';
 import { selectDocument } from './selectors';
 
 function recordWriteAttempt(
@@ -40,9 +41,7 @@ function recordWriteAttempt(
 function withdrawHarmlessAttempt(document: OpenDocument): AsyncAppThunk {
   return async (dispatch, _getState, { files }) => {
     const { documentId, uri, attemptedContent } = document;
-    const diskBytes = await files
-      .readFile(uri, MAX_DOCUMENT_BYTE_COUNT)
-      .catch(() => null);
+    const diskBytes = await readBytesOrNull(files, uri);
     if (diskBytes && getDiskState(diskBytes, document) === 'replaceable') {
       dispatch(
         documentActions.writeAttemptChanged({ documentId, attemptedContent }),

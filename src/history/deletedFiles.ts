@@ -1,9 +1,8 @@
 import { selectReservedNames } from '../document/selectors';
 import { removeMarkdownExtension } from '../library/entryNames';
-import { describeFileError } from '../library/errorMessages';
 import { createUniqueFile, ensureDirectory } from '../library/fileCreation';
 import { refreshDirectory } from '../library/listings';
-import { getFileErrorCode } from '../services/FileError';
+import { reportFailure } from '../library/reportFailure';
 import { snackbarShown } from '../store/snackbarSlice';
 import type { AsyncAppThunk } from '../store/types';
 import { encodeUtf8 } from '../text/utf8';
@@ -46,11 +45,7 @@ export function restoreDeletedFile(snapshot: FileSnapshot): AsyncAppThunk {
       );
       void dispatch(refreshDirectory(splitUri(uri).folderId));
     } catch (error) {
-      dispatch(
-        snackbarShown({
-          message: `Couldn't restore ${fileName}: ${describeFileError(getFileErrorCode(error), 'folder')}`,
-        }),
-      );
+      dispatch(reportFailure(`restore ${fileName}`, error, 'folder'));
     }
   };
 }

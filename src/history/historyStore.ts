@@ -140,6 +140,10 @@ export class HistoryStore {
     });
   }
 
+  waitUntilIdle(): Promise<void> {
+    return this.runSerially(() => undefined);
+  }
+
   private runOperation<Result>(
     runLoadedOperation: () => Result | Promise<Result>,
   ): Promise<Result> {

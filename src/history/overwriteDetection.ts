@@ -1,6 +1,10 @@
 import { isAnyOf } from '@reduxjs/toolkit';
 import { documentActions } from '../document/documentSlice';
-import { selectActiveDocument, selectActiveUri } from '../document/selectors';
+import {
+  selectActiveConflict,
+  selectActiveDocument,
+  selectActiveUri,
+} from '../document/selectors';
 import type { AsyncAppThunk, StartListening } from '../store/types';
 import { parseContent } from '../text/textCodec';
 import { logFailure } from '../utils/logFailure';
@@ -43,6 +47,10 @@ export function startOverwriteDetection(startListening: StartListening): void {
         hasDroppedLines(savedText, document.base.text)
       ) {
         dispatch(overwriteNoticeChanged(lastSave));
+        // The conflict banner has already said where those lines are.
+        if (selectActiveConflict(getState())) {
+          await dispatch(dismissOverwriteNotice());
+        }
       }
     },
   });

@@ -1,8 +1,6 @@
 import { loadActiveDocument } from '../document/loadDocument';
 import { selectReservedNames } from '../document/selectors';
 import { recordDeletion } from '../history/recordSnapshots';
-import { getFileErrorCode } from '../services/FileError';
-import { snackbarShown } from '../store/snackbarSlice';
 import type { AsyncAppThunk } from '../store/types';
 import { logFailure } from '../utils/logFailure';
 import { getEntryName, getParentUri, joinUri } from '../utils/uri';
@@ -13,11 +11,11 @@ import {
   getNameKey,
   type NameError,
 } from './entryNames';
-import { describeFileError } from './errorMessages';
 import type { FileAccess } from './fileAccess';
 import { entryDeleted, entryRenamed } from './librarySlice';
 import { refreshDirectory, setDirectoryExpanded } from './listings';
 import type { EntryKind, EntryReference } from './model';
+import { reportFailure } from './reportFailure';
 
 function listTakenNames(directoryUri: string): AsyncAppThunk<string[]> {
   return async (_dispatch, getState, { files }) => {
@@ -134,11 +132,7 @@ export function deleteEntry({
           .deleteRecords(uri)
           .catch((error: unknown) => logFailure('deleteRecords', error));
       } catch (error) {
-        dispatch(
-          snackbarShown({
-            message: `Couldn't delete ${name}: ${describeFileError(getFileErrorCode(error), kind)}`,
-          }),
-        );
+        dispatch(reportFailure(`delete ${name}`, error, kind));
       }
       await dispatch(refreshDirectory(getParentUri(uri)));
     });

@@ -15,6 +15,8 @@ export const FILE_TIMEOUT_MS = 30_000;
  * after `FILE_TIMEOUT_MS`. Writes do not, because they cannot be cancelled.
  */
 export interface FileAccess {
+  /** Throws `permissionDenied` if the root of `uri` is not in the Library. */
+  getLocation: (uri: string) => EntryLocation;
   listDirectory: (uri: string) => Promise<FileNode[]>;
   statEntry: (uri: string) => Promise<DirectoryEntry>;
   hasEntry: (uri: string) => Promise<boolean>;
@@ -50,6 +52,7 @@ export function createFileAccess(
   }
 
   return {
+    getLocation,
     listDirectory: async uri => {
       const entries = await applyTimeout(
         uri,

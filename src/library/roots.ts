@@ -1,14 +1,15 @@
 import { nanoid } from '@reduxjs/toolkit';
-import { closeDocumentWithin } from '../document/openDocument';
-import { getFileErrorCode } from '../services/FileError';
+import { closeDocument } from '../document/openDocument';
+import { selectActiveUri } from '../document/selectors';
 import type { FolderGrant } from '../services/FolderStore';
 import { snackbarShown } from '../store/snackbarSlice';
 import type { AsyncAppThunk } from '../store/types';
 import { logFailure } from '../utils/logFailure';
-import { describeFileError } from './errorMessages';
+import { isWithinUri } from '../utils/uri';
 import { folderAdded, folderRemoved, grantReplaced } from './librarySlice';
 import { refreshDirectory } from './listings';
 import type { Folder } from './model';
+import { reportFailure } from './reportFailure';
 import { selectFolders } from './selectors';
 
 const FOLDER_ID_LENGTH = 10;
@@ -18,10 +19,7 @@ function pickFolder(): AsyncAppThunk<FolderGrant | null> {
     try {
       return await folderStore.pickFolder();
     } catch (error) {
-      const reason = describeFileError(getFileErrorCode(error), 'folder');
-      dispatch(
-        snackbarShown({ message: `Couldn't open the folder: ${reason}` }),
-      );
+      dispatch(reportFailure('open the folder', error, 'folder'));
       return null;
     }
   };
@@ -82,8 +80,14 @@ export function addFolder(lostFolder?: Folder): AsyncAppThunk<string | null> {
 
 /** Removes a root from the Library. Its files and recovery records are untouched. */
 export function removeFolder(folder: Folder): AsyncAppThunk {
-  return async (dispatch, _getState, { fileQueue }) => {
-    await dispatch(closeDocumentWithin(folder.id));
+  return async (dispatch, getState, { fileQueue }) => {
+    const hasActiveFile = isWithinUri(
+      selectActiveUri(getState()) ?? '',
+      folder.id,
+    );
+    if (hasActiveFile && !(await dispatch(closeDocument()))) {
+      return;
+    }
     // Pending saves still need the grant.
     await fileQueue.enqueueTask([folder.id], () => {
       dispatch(folderRemoved(folder));

@@ -10,6 +10,7 @@ import {
 import { describeFileError } from '../library/errorMessages';
 import { ensureDirectory } from '../library/fileCreation';
 import { refreshDirectory } from '../library/listings';
+import { reportFailure } from '../library/reportFailure';
 import { getFileErrorCode } from '../services/FileError';
 import { modalOpened } from '../store/modalSlice';
 import { snackbarShown } from '../store/snackbarSlice';
@@ -117,12 +118,7 @@ export function createLinkedNote(uri: string): AsyncAppThunk {
       await ensureDirectory(files, getParentUri(uri));
       await files.createFile(uri);
     } catch (error) {
-      const reason = describeFileError(getFileErrorCode(error), 'folder');
-      dispatch(
-        snackbarShown({
-          message: `Couldn't create ${getEntryName(uri)}: ${reason}`,
-        }),
-      );
+      dispatch(reportFailure(`create ${getEntryName(uri)}`, error, 'folder'));
       return;
     }
     void dispatch(refreshDirectory(splitUri(uri).folderId));

@@ -1,11 +1,10 @@
 import { format } from 'date-fns/format';
 import { MAX_IMAGE_BYTE_COUNT } from '../bridge/pageApi';
 import { selectDocument } from '../document/selectors';
-import { describeFileError } from '../library/errorMessages';
 import { createUniqueFile, ensureDirectory } from '../library/fileCreation';
 import { refreshDirectory } from '../library/listings';
+import { reportFailure } from '../library/reportFailure';
 import { describeOversizedImage } from '../links/readImage';
-import { getFileErrorCode } from '../services/FileError';
 import type { EncodedImage } from '../services/PhotoPicker';
 import { snackbarShown } from '../store/snackbarSlice';
 import type { AppThunk, AsyncAppThunk } from '../store/types';
@@ -47,11 +46,7 @@ export function saveImage(
         return encodeURI(`${getEntryName(directoryUri)}/${getEntryName(uri)}`);
       });
     } catch (error) {
-      dispatch(
-        snackbarShown({
-          message: `Couldn't save the image: ${describeFileError(getFileErrorCode(error), 'folder')}`,
-        }),
-      );
+      dispatch(reportFailure('save the image', error, 'folder'));
       return null;
     }
   };

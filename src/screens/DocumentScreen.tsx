@@ -8,26 +8,34 @@ import { navigateBack } from '../document/openDocument';
 import { selectActiveUri } from '../document/selectors';
 import type { ScreenProps } from '../navigation/routes';
 import { useAppDispatch, useAppSelector } from '../store/hooks';
+import { viewActions } from '../view/viewSlice';
 
 export default function DocumentScreen({
   navigation,
 }: ScreenProps<'Document'>): ReactElement {
   const dispatch = useAppDispatch();
   const uri = useAppSelector(selectActiveUri);
+  const isFindOpen = useAppSelector(state => state.view.isFindOpen);
   const hasPreviousFile = useAppSelector(
     state => state.document.backUris.length > 0,
   );
 
   // Back goes through the store, which removes this screen once the editor's last edits have
   // arrived. iOS's swipe is left to finish by itself: the page stays mounted until it has.
-  usePreventRemove(hasPreviousFile || Platform.OS !== 'ios', () => undefined);
+  usePreventRemove(
+    isFindOpen || hasPreviousFile || Platform.OS !== 'ios',
+    () => undefined,
+  );
   useEffect(
     () =>
-      navigation.addListener(
-        'beforeRemove',
-        () => void dispatch(navigateBack()),
-      ),
-    [navigation, dispatch],
+      navigation.addListener('beforeRemove', () => {
+        if (isFindOpen) {
+          dispatch(viewActions.findVisibilityChanged(false));
+        } else {
+          void dispatch(navigateBack());
+        }
+      }),
+    [navigation, dispatch, isFindOpen],
   );
 
   return (

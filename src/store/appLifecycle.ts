@@ -1,18 +1,22 @@
 import { AppState } from 'react-native';
 import { documentActions } from '../document/documentSlice';
 import { checkExternalChanges } from '../document/externalChanges';
+import { prepareToQuit } from '../document/prepareToQuit';
 import { saveAllDocuments } from '../document/saveDocument';
 import { refreshLibrary } from '../library/listings';
 import { runShortcut } from '../shortcuts/runShortcut';
 import { modalClosed } from './modalSlice';
 import type { AppThunk } from './types';
 
-/** Loads the Library and follows shortcuts and foreground changes until the result is called. */
+/** Loads the Library and handles the platform's events until the result is called. */
 export function startAppLifecycle(): AppThunk<() => void> {
-  return (dispatch, _getState, { shortcutSource }) => {
+  return (dispatch, _getState, { desktop, shortcutSource }) => {
     void dispatch(refreshLibrary());
     const removeShortcutListener = shortcutSource.addListener(name =>
       dispatch(runShortcut(name)),
+    );
+    const removeCloseHandler = desktop?.setCloseHandler(() =>
+      dispatch(prepareToQuit()),
     );
 
     const subscription = AppState.addEventListener('change', status => {
@@ -25,6 +29,7 @@ export function startAppLifecycle(): AppThunk<() => void> {
     return () => {
       subscription.remove();
       removeShortcutListener();
+      removeCloseHandler?.();
     };
   };
 }

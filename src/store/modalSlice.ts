@@ -18,6 +18,7 @@ export type ModalRequest =
   | { type: 'removeFolder'; folder: Folder }
   | { type: 'sortMenu'; anchor: Anchor }
   | { type: 'documentMenu'; uri: string; anchor: Anchor }
+  | { type: 'unsavedChanges'; uri: string }
   | { type: 'headings' }
   | { type: 'clearHistory' }
   | { type: 'missingNote'; uri: string }

@@ -16,20 +16,22 @@ const selectorsByKey: Record<string, (state: RootState) => unknown> = {
 };
 
 export async function readPersistedState({
+  desktop,
   storage,
   recoveryStore,
-}: Pick<StoreContext, 'storage' | 'recoveryStore'>): Promise<
-  Partial<RootState>
-> {
+}: StoreContext): Promise<Partial<RootState>> {
   const readList = async <Item>(
     key: string,
     itemSchema: z.ZodType<Item>,
   ): Promise<Item[]> =>
     (await storage.readValue(key, z.array(itemSchema))) ?? [];
 
+  const settings =
+    (await storage.readValue('settings', settingsSchema)) ?? DEFAULT_SETTINGS;
+
   return {
-    settings:
-      (await storage.readValue('settings', settingsSchema)) ?? DEFAULT_SETTINGS,
+    // Only the desktop can turn autosave off.
+    settings: { ...settings, autosave: settings.autosave || !desktop },
     library: {
       ...librarySlice.getInitialState(),
       folders: await readList('folders', folderSchema),

@@ -16,6 +16,7 @@ import { viewActions } from '../../view/viewSlice';
 import IconButton from '../IconButton';
 import MenuButton from '../modal/MenuButton';
 import DocumentTitle from './DocumentTitle';
+import SaveButton from './SaveButton';
 import ViewControls from './ViewControls';
 
 const MIN_SINGLE_ROW_WIDTH = 660;
@@ -37,6 +38,7 @@ export default function DocumentHeader({
     keyboard => keyboard.height >= MIN_SOFT_KEYBOARD_HEIGHT,
   );
   const isReady = useAppSelector(selectIsDocumentReady);
+  const isAutosaveOn = useAppSelector(state => state.settings.autosave);
   const isFindOpen = useAppSelector(state => state.view.isFindOpen);
   const isSidebarVisible =
     useAppSelector(state => state.view.isSidebarVisible) && isWideLayout;
@@ -70,6 +72,7 @@ export default function DocumentHeader({
         <DocumentTitle uri={uri} />
         {isReady && (
           <>
+            {!isAutosaveOn && <SaveButton />}
             {isSingleRow && (
               <View style={styles.inlineControls}>
                 <ViewControls

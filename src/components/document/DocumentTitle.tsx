@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { selectIsActiveDocumentDirty } from '../../document/selectors';
 import { selectDirectoryLabel } from '../../library/selectors';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { modalOpened } from '../../store/modalSlice';
@@ -22,6 +23,9 @@ export default function DocumentTitle({
   const directoryLabel = useAppSelector(state =>
     selectDirectoryLabel(state, getParentUri(uri)),
   );
+  const hasUnsavedMark = useAppSelector(
+    state => !state.settings.autosave && selectIsActiveDocumentDirty(state),
+  );
   const name = getEntryName(uri);
 
   return (
@@ -38,16 +42,27 @@ export default function DocumentTitle({
         }
         style={[styles.button, isWideLayout && styles.wideButton]}
       >
-        <AppText variant="fileName" numberOfLines={1}>
-          {name}
-        </AppText>
-        <View style={styles.subtitle}>
+        <View style={styles.line}>
+          <AppText
+            variant="fileName"
+            numberOfLines={1}
+            style={styles.truncated}
+          >
+            {name}
+          </AppText>
+          {hasUnsavedMark && (
+            <AppText variant="caption" color="primary" aria-hidden>
+              ●
+            </AppText>
+          )}
+        </View>
+        <View style={styles.line}>
           {isWideLayout && (
             <AppText
               variant="caption"
               color="onSurfaceVariant"
               numberOfLines={1}
-              style={styles.location}
+              style={styles.truncated}
             >
               {directoryLabel}
             </AppText>
@@ -70,6 +85,6 @@ const styles = StyleSheet.create({
     borderRadius: radius.field,
   },
   wideButton: { marginHorizontal: 0, paddingHorizontal: space.sm },
-  subtitle: { flexDirection: 'row', gap: space.xs },
-  location: { flexShrink: 1 },
+  line: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
+  truncated: { flexShrink: 1 },
 });

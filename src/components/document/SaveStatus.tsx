@@ -20,6 +20,7 @@ export default function SaveStatus({
   hasSeparator,
 }: SaveStatusProps): ReactElement | null {
   const saveState = useAppSelector(selectSaveState);
+  const isAutosaveOn = useAppSelector(state => state.settings.autosave);
   if (!saveState) {
     return null;
   }
@@ -35,7 +36,9 @@ export default function SaveStatus({
         color={saveState === 'error' ? 'error' : 'onSurfaceVariant'}
         numberOfLines={1}
       >
-        {labels[saveState]}
+        {saveState === 'pending' && !isAutosaveOn
+          ? 'Unsaved changes'
+          : labels[saveState]}
       </AppText>
     </>
   );

@@ -1,11 +1,14 @@
+import Copy from 'lucide-react-native/icons/copy';
 import FilePlus from 'lucide-react-native/icons/file-plus';
 import FolderMinus from 'lucide-react-native/icons/folder-minus';
 import FolderPlus from 'lucide-react-native/icons/folder-plus';
+import FolderSearch from 'lucide-react-native/icons/folder-search';
 import FolderSync from 'lucide-react-native/icons/folder-sync';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import TextCursorInput from 'lucide-react-native/icons/text-cursor-input';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
+import { copyEntryPath, revealEntry } from '../../library/desktopActions';
 import { refreshDirectory } from '../../library/listings';
 import type { EntryReference } from '../../library/model';
 import { addFolder } from '../../library/roots';
@@ -13,7 +16,7 @@ import {
   selectAccessibleFolders,
   selectFolders,
 } from '../../library/selectors';
-import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { useAppDispatch, useAppSelector, useServices } from '../../store/hooks';
 import {
   modalOpened,
   type Anchor,
@@ -33,17 +36,20 @@ export default function EntryMenu({
   anchor,
 }: EntryMenuProps): ReactElement {
   const dispatch = useAppDispatch();
+  const { desktop } = useServices();
   const folder = useAppSelector(selectFolders).find(
     ({ id }) => id === entry.uri,
   );
   const accessibleFolders = useAppSelector(selectAccessibleFolders);
+  const isAccessLost =
+    folder !== undefined && !accessibleFolders.includes(folder);
   const directoryUri =
     entry.kind === 'folder' ? entry.uri : getParentUri(entry.uri);
   const openModal = (request: ModalRequest): void =>
     void dispatch(modalOpened(request));
 
   const items: MenuItem[] = [];
-  if (folder && !accessibleFolders.includes(folder)) {
+  if (isAccessLost) {
     items.push({
       label: 'Re-select folder',
       icon: FolderSync,
@@ -62,6 +68,20 @@ export default function EntryMenu({
         icon: FolderPlus,
         onSelect: () =>
           openModal({ type: 'createEntry', kind: 'folder', directoryUri }),
+      },
+    );
+  }
+  if (desktop && !isAccessLost) {
+    items.push(
+      {
+        label: 'Reveal in file browser',
+        icon: FolderSearch,
+        onSelect: () => void dispatch(revealEntry(entry)),
+      },
+      {
+        label: 'Copy path',
+        icon: Copy,
+        onSelect: () => void dispatch(copyEntryPath(entry)),
       },
     );
   }
