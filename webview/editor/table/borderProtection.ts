@@ -106,7 +106,10 @@ function findProtectedTable(
 }
 
 /** Returns the table directly above the blank line at `position`. */
-function findTableAbove(state: EditorState, position: number): Table | null {
+export function findTableAbove(
+  state: EditorState,
+  position: number,
+): Table | null {
   const line = state.doc.lineAt(position);
   return line.number > 1 && isBlankLine(line.text)
     ? findTable(state, line.from - 1)

@@ -5,7 +5,7 @@ import {
   type Extension,
   type Transaction,
 } from '@codemirror/state';
-import { ViewPlugin, type EditorView } from '@codemirror/view';
+import { ViewPlugin } from '@codemirror/view';
 import {
   createEditedCell,
   listCellRepairs,
@@ -64,21 +64,6 @@ export function findComposedCell(transaction: Transaction): EditedCell | null {
   return cell;
 }
 
-/** The browser would merge the cells' elements, and undoing that would end the composition. */
-function clearSelectedCells(view: EditorView): void {
-  const { state } = view;
-  const { from, to, empty } = state.selection.main;
-  if (
-    !empty &&
-    !findEnclosingCell(state, from, to) &&
-    (findCell(state, from) ?? findCell(state, to))
-  ) {
-    view.dispatch(state.replaceSelection(''), {
-      userEvent: 'delete.selection',
-    });
-  }
-}
-
 const repairPlugin = ViewPlugin.define(
   view => {
     let timer: number | undefined;
@@ -105,6 +90,7 @@ const repairPlugin = ViewPlugin.define(
     }
 
     return {
+      repairCell,
       scheduleRepair,
       update: scheduleRepair,
       destroy: () => window.clearTimeout(timer),
@@ -112,7 +98,10 @@ const repairPlugin = ViewPlugin.define(
   },
   {
     eventObservers: {
-      compositionstart: (_event, view) => clearSelectedCells(view),
+      // A key that follows the commit at once must see the repaired row.
+      keydown() {
+        this.repairCell();
+      },
       compositionend() {
         this.scheduleRepair();
       },

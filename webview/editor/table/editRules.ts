@@ -48,13 +48,16 @@ function replaceChanges(
 ): TransactionSpec {
   const { startState, scrollIntoView, newSelection } = transaction;
   const changes = startState.changes(safeChanges);
+  if (changes.empty) {
+    // A refused Backspace stops at a cell's start, but steps over the blank line below a table.
+    const isInTable = findTable(startState, startState.selection.main.head);
+    return isInTable ? {} : { selection: newSelection, scrollIntoView };
+  }
   const [first] = safeChanges;
-  const isRefusedInTable =
-    changes.empty && findTable(startState, startState.selection.main.head);
   return {
     changes,
     selection:
-      first && newSelection.main.empty && !isRefusedInTable
+      first && newSelection.main.empty
         ? { anchor: first.from + first.insert.length }
         : startState.selection.map(changes),
     userEvent: transaction.annotation(Transaction.userEvent),

@@ -100,8 +100,11 @@ class GridView {
       }
     }
     this.columnWidths = columnWidths;
+    // A range that reached the table's end would also wrap the button below the table.
     this.wrappers = BlockWrapper.set(
-      tables.map(({ from, to }) => tableWrapper.range(from, to)),
+      tables.map(({ doc, from, to }) =>
+        tableWrapper.range(from, doc.lineAt(to).from + 1),
+      ),
     );
     this.cellMarks = Decoration.set(cellMarks);
     this.decorations = Decoration.set(decorations, true);

@@ -1,7 +1,7 @@
 import type { Range } from '@codemirror/state';
 import { Decoration } from '@codemirror/view';
 import type { ColumnAlignment, Table } from './tableModel';
-import { getEditableEnd, type Cell, type Row } from './tableRow';
+import { getEditableEnd, getLastCell, type Cell, type Row } from './tableRow';
 import { MissingCellWidget, PaddingWidget } from './tableWidgets';
 
 function createCellMark(modifier: string, isFirst: boolean): Decoration {
@@ -14,6 +14,7 @@ function createCellMark(modifier: string, isFirst: boolean): Decoration {
 }
 
 const hiddenMark = Decoration.mark({ class: 'cm-tableSyntax' });
+const borderMark = Decoration.mark({ class: 'cm-tableSyntax cm-tableBorder' });
 const padding = Decoration.widget({ widget: new PaddingWidget(), side: -1 });
 const delimiterLine = Decoration.line({ class: 'cm-tableDelimiter' });
 
@@ -27,40 +28,47 @@ function getCellModifier(
     : 'excess';
 }
 
-/** Returns one mark per cell. Together they cover the line, so that each child of the row is a cell. */
+/** The ranges of a row's cells cover its line, so that each child of the row element is a cell. */
+function getMarkRange(row: Row, cell: Cell): [number, number] {
+  return [
+    cell === row.cells[0] ? row.lineFrom : cell.from - 1,
+    cell === getLastCell(row) ? row.to : cell.to,
+  ];
+}
+
 export function markCells(table: Table, row: Row): Range<Decoration>[] {
   return row.cells.map((cell, columnIndex) =>
     createCellMark(
       getCellModifier(table, columnIndex),
       columnIndex === 0,
-    ).range(
-      columnIndex === 0 ? row.lineFrom : cell.from - 1,
-      columnIndex === row.cells.length - 1 ? row.to : cell.to,
-    ),
+    ).range(...getMarkRange(row, cell)),
   );
 }
 
 /**
- * Returns the ranges of `cell` to hide, from `from` to `to`. One space before the text stays
- * visible, because a browser types into the text node that precedes the caret.
+ * Hides the pipes, padding and pipe escapes of `cell`, whose mark covers `from` to `to`. One space
+ * before the text stays visible, because a browser types into the text node that precedes the caret.
  */
-function listHiddenRanges(
+function hideCellSyntax(
   cell: Cell,
-  from: number,
-  to: number,
+  [from, to]: [number, number],
   caret: number,
-): [number, number][] {
-  const backslashes = [...cell.text.matchAll(/\\\|/g)].map(
-    ({ index }): [number, number] => [
-      cell.textFrom + index,
-      cell.textFrom + index + 1,
-    ],
+): Range<Decoration>[] {
+  const decorations = [...cell.text.matchAll(/\\\|/g)].map(({ index }) =>
+    hiddenMark.range(cell.textFrom + index, cell.textFrom + index + 1),
   );
-  return [
-    [from, Math.max(cell.textFrom - 1, cell.from)],
-    ...backslashes,
-    [getEditableEnd(cell, caret), to],
-  ];
+  const visibleFrom = Math.max(cell.textFrom - 1, cell.from);
+  if (from < visibleFrom) {
+    decorations.push(borderMark.range(from, visibleFrom));
+    if (visibleFrom === cell.textFrom) {
+      decorations.push(padding.range(visibleFrom));
+    }
+  }
+  const visibleTo = getEditableEnd(cell, caret);
+  if (visibleTo < to) {
+    decorations.push(hiddenMark.range(visibleTo, to));
+  }
+  return decorations;
 }
 
 /** Returns the decorations of `row` other than its cell marks. */
@@ -77,17 +85,8 @@ export function decorateRow(
       attributes: { style },
     }).range(row.lineFrom),
   ];
-  for (const [columnIndex, cell] of row.cells.entries()) {
-    const start = columnIndex === 0 ? row.lineFrom : cell.from - 1;
-    const end = columnIndex === row.cells.length - 1 ? row.to : cell.to;
-    for (const [from, to] of listHiddenRanges(cell, start, end, caret)) {
-      if (from < to) {
-        decorations.push(hiddenMark.range(from, to));
-      }
-    }
-    if (cell.textFrom === cell.from && start < cell.from) {
-      decorations.push(padding.range(cell.from));
-    }
+  for (const cell of row.cells) {
+    decorations.push(...hideCellSyntax(cell, getMarkRange(row, cell), caret));
   }
   for (let index = row.cells.length; index < table.alignments.length; index++) {
     const widget = new MissingCellWidget(index);

@@ -25,8 +25,17 @@
   &.cm-tableHeader {
     border-top: none;
     background: var(--surfaceContainerLow);
-    font-weight: 600;
   }
+}
+
+/* On the row, the weight would change the `ch` unit of the column widths. */
+.cm-tableHeader > .cm-tableCell {
+  font-weight: 600;
+}
+
+/* CodeMirror's caret anchors around a missing cell would each take a column. */
+.cm-editor .cm-tableRow > :is(.cm-widgetBuffer, br) {
+  display: none;
 }
 
 .cm-tableDelimiter {
@@ -37,8 +46,11 @@
 
 .cm-tableCell {
   padding: 8px 12px;
-  text-indent: calc(-1 * var(--spaceWidth));
   white-space: pre-wrap;
+
+  &:has(.cm-tableBorder) {
+    text-indent: calc(-1 * var(--spaceWidth));
+  }
 }
 
 .cm-tableCell-left {
@@ -63,6 +75,12 @@
   color: transparent !important;
   font-size: 1px !important;
   letter-spacing: calc(-1 * var(--spaceWidth));
+}
+
+/* A tap must not land before the pipe, which is the end of the previous cell. */
+.cm-tableBorder {
+  position: absolute;
+  pointer-events: none;
 }
 
 .cm-tablePadding {

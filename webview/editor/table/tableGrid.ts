@@ -5,6 +5,7 @@ import { compositionRepair } from './compositionRepair';
 import { editRules } from './editRules';
 import { exitButton } from './exitButton';
 import { gridView } from './gridView';
+import { inputPreparation } from './inputPreparation';
 import { tableKeymap } from './tableKeymap';
 import './table.css';
 
@@ -14,6 +15,7 @@ export const tableGrid: Extension = [
   activeCell,
   exitButton,
   tableKeymap,
+  inputPreparation,
   compositionRepair,
   // Transaction filters run last to first, so the caret is placed after an edit is rewritten.
   caretRules,
