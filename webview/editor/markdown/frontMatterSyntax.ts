@@ -1,4 +1,4 @@
-import type { MarkdownConfig } from '@lezer/markdown';
+import type { BlockContext, Line, MarkdownConfig } from '@lezer/markdown';
 import { readAhead } from './lookahead';
 
 const FRONT_MATTER = /^---[ \t]*\n(?:[^\n]*\n)*?(?:---|\.\.\.)[ \t]*(?=\n|$)/;
@@ -10,7 +10,7 @@ export const frontMatterSyntax: MarkdownConfig = {
     {
       name: 'FrontMatter',
       before: 'HorizontalRule',
-      parse(context, line) {
+      parse(context: BlockContext, line: Line): boolean {
         const end =
           context.lineStart === 0 && line.text.startsWith('---')
             ? FRONT_MATTER.exec(readAhead(context, 0))?.[0].length

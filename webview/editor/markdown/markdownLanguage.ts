@@ -6,7 +6,11 @@ import { footnoteSyntax } from './footnoteSyntax';
 import { frontMatterSyntax } from './frontMatterSyntax';
 import { lookahead } from './lookahead';
 import { mathSyntax } from './mathSyntax';
+import { containerDepthLimit, limitInlineLength } from './parserLimits';
+import { plainWords } from './plainWords';
 import { wikiLinkSyntax } from './wikiLinkSyntax';
+
+const MAX_INLINE_LENGTH = 50_000;
 
 // The commands of @codemirror/lang-markdown recognize Markdown by this facet.
 const languageData = commonmarkLanguage.data;
@@ -18,6 +22,9 @@ export const markdownParser = parser.configure([
   mathSyntax,
   wikiLinkSyntax,
   footnoteSyntax,
+  limitInlineLength(MAX_INLINE_LENGTH),
+  containerDepthLimit,
+  plainWords,
   { props: [languageDataProp.add({ Document: languageData })] },
 ]);
 

@@ -4,10 +4,10 @@ import type {
   Line,
   MarkdownConfig,
 } from '@lezer/markdown';
+import { matchInlineMath } from '../../content/mathSyntax';
 import { readAhead } from './lookahead';
 
 const DOLLAR = '$'.charCodeAt(0);
-const INLINE_MATH = /(?<![\w$])\$(?![\s$])(?:\\[^]|[^\\$])+(?<!\s)\$(?![\w$])/y;
 
 /** Returns the offset after the closing `$$` if `line` opens a math block. */
 function findBlockEnd(context: BlockContext, line: Line): number | null {
@@ -53,15 +53,16 @@ function parseInlineMath(
   if (charCode !== DOLLAR) {
     return -1;
   }
-  INLINE_MATH.lastIndex = from - context.offset;
-  if (!INLINE_MATH.test(context.text)) {
+  const math = matchInlineMath(context.text, from - context.offset);
+  if (!math) {
     return -1;
   }
-  const to = context.offset + INLINE_MATH.lastIndex;
+  const to = context.offset + math.end;
+  const markLength = (to - from - math.source.length) / 2;
   return context.addElement(
     context.elt('InlineMath', from, to, [
-      context.elt('MathMark', from, from + 1),
-      context.elt('MathMark', to - 1, to),
+      context.elt('MathMark', from, from + markLength),
+      context.elt('MathMark', to - markLength, to),
     ]),
   );
 }

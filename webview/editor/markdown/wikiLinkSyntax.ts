@@ -1,8 +1,8 @@
 import type { InlineContext, MarkdownConfig } from '@lezer/markdown';
+import { matchWikiLink } from '../../content/wikiLinkSyntax';
 
 const BRACKET = '['.charCodeAt(0);
 const EXCLAMATION_MARK = '!'.charCodeAt(0);
-const WIKI_LINK = /!?\[\[[^[\]\n]+\]\]/y;
 
 function parseWikiLink(
   context: InlineContext,
@@ -13,11 +13,11 @@ function parseWikiLink(
   if (!isEmbed && charCode !== BRACKET) {
     return -1;
   }
-  WIKI_LINK.lastIndex = from - context.offset;
-  if (!WIKI_LINK.test(context.text)) {
+  const link = matchWikiLink(context.text, from - context.offset);
+  if (!link) {
     return -1;
   }
-  const to = context.offset + WIKI_LINK.lastIndex;
+  const to = context.offset + link.end;
   return context.addElement(
     context.elt(isEmbed ? 'WikiEmbed' : 'WikiLink', from, to, [
       context.elt('LinkMark', from, from + (isEmbed ? 3 : 2)),
