@@ -24,7 +24,12 @@ const versionField = StateField.define<DocumentVersion>({
 
 const historyCompartment = new Compartment();
 
-function isReload(transaction: Transaction): boolean {
+/** Returns an empty string while no document is loaded. */
+export function getDocumentId(state: EditorState): string {
+  return state.field(versionField, false)?.documentId ?? '';
+}
+
+export function isReload(transaction: Transaction): boolean {
   return transaction.annotation(Transaction.remote) === true;
 }
 
