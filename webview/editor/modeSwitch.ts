@@ -3,6 +3,7 @@ import type { EditorView } from '@codemirror/view';
 import type { EditorMode } from '../../src/bridge/editorApi';
 import { plainMode } from './plainMode';
 import { richMode } from './rich/richMode';
+import { restoreScrollLine } from './scrollLine';
 
 const modeExtensions: Record<EditorMode, Extension> = {
   rich: richMode,
@@ -26,6 +27,7 @@ export function createModeSwitch(view: EditorView): ModeSwitch {
         view.dispatch({
           effects: compartment.reconfigure(modeExtensions[mode]),
         });
+        restoreScrollLine(view);
       }
     },
   };
