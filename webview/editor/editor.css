@@ -1,4 +1,11 @@
 @import '../shared/page.css';
+@import '../content/content.css';
+@import './styles/inline.css';
+@import './styles/blocks.css';
+@import './styles/quotes.css';
+@import './styles/lists.css';
+@import './styles/rawBlocks.css';
+@import './styles/tooltips.css';
 
 html,
 body {

@@ -1,6 +1,11 @@
 import { syntaxTree } from '@codemirror/language';
-import type { Transaction } from '@codemirror/state';
-import type { ViewUpdate } from '@codemirror/view';
+import type { Extension, Transaction } from '@codemirror/state';
+import {
+  ViewPlugin,
+  type DecorationSet,
+  type EditorView,
+  type ViewUpdate,
+} from '@codemirror/view';
 import { getRevealedOffset, revealEffect } from './revealedOffset';
 
 function isOutsideComposition(transaction: Transaction): boolean {
@@ -33,5 +38,22 @@ export function shouldRebuildDecorations(update: ViewUpdate): boolean {
     transactions.some(({ effects }) =>
       effects.some(effect => effect.is(revealEffect)),
     )
+  );
+}
+
+/** Shows the result of `buildDecorations`, and keeps it current under `shouldRebuildDecorations`. */
+export function createDecorationPlugin(
+  buildDecorations: (view: EditorView) => DecorationSet,
+): Extension {
+  return ViewPlugin.define(
+    view => ({
+      decorations: buildDecorations(view),
+      update(update) {
+        this.decorations = shouldRebuildDecorations(update)
+          ? buildDecorations(view)
+          : this.decorations.map(update.changes);
+      },
+    }),
+    { decorations: plugin => plugin.decorations },
   );
 }

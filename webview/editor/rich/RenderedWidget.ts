@@ -1,0 +1,33 @@
+import { WidgetType, type EditorView } from '@codemirror/view';
+import { createElement } from '../../content/createElement';
+
+/** Shows rendered content for `source`. A tap on it puts the caret at that source. */
+export class RenderedWidget extends WidgetType {
+  constructor(
+    readonly className: string,
+    readonly source: string,
+    protected readonly renderContent: (element: HTMLElement) => Promise<void>,
+  ) {
+    super();
+  }
+
+  override eq(other: RenderedWidget): boolean {
+    return other.className === this.className && other.source === this.source;
+  }
+
+  toDOM(view: EditorView): HTMLElement {
+    const content = document.createElement('span');
+    const element = createElement('span', this.className, content);
+    void this.renderContent(content).then(() => view.requestMeasure());
+    element.addEventListener('click', event => {
+      // A link inside a diagram must not navigate the page.
+      event.preventDefault();
+      view.dispatch({
+        selection: { anchor: view.posAtDOM(element) },
+        userEvent: 'select.pointer',
+      });
+      view.focus();
+    });
+    return element;
+  }
+}

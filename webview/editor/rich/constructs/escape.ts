@@ -1,0 +1,23 @@
+import { Decoration } from '@codemirror/view';
+import { unescapeText } from '../../markdown/unescapeText';
+import type { NodeDecorators } from '../DecorationBuilder';
+import { TextWidget } from '../TextWidget';
+
+export const escape: NodeDecorators = {
+  Escape(node, builder) {
+    builder.addSyntax({ from: node.from, to: node.from + 1 }, node);
+  },
+  HardBreak({ from, to }, builder) {
+    const marker = { from, to: to - 1 };
+    builder.addSyntax(marker, marker);
+  },
+  Entity(node, builder) {
+    if (!builder.isRevealed(node)) {
+      const widget = new TextWidget(
+        'cm-entity',
+        unescapeText(builder.getText(node)),
+      );
+      builder.addDecoration(node, Decoration.replace({ widget }));
+    }
+  },
+};

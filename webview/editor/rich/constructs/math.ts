@@ -1,0 +1,56 @@
+import { Decoration } from '@codemirror/view';
+import type { SyntaxNode } from '@lezer/common';
+import { renderMath } from '../../../content/math';
+import { BlockPreviewWidget } from '../BlockPreviewWidget';
+import type { DecorationBuilder, NodeDecorators } from '../DecorationBuilder';
+import { addRawBlock } from '../rawBlock';
+import { RenderedWidget } from '../RenderedWidget';
+
+const mathSource = Decoration.mark({
+  class: 'cm-inlineCode',
+  attributes: { spellcheck: 'false' },
+});
+
+/** Returns the TeX between the delimiters, without the markers of an enclosing quote. */
+function getSource(node: SyntaxNode, builder: DecorationBuilder): string {
+  let source = '';
+  for (
+    let child = node.firstChild;
+    child?.nextSibling;
+    child = child.nextSibling
+  ) {
+    source += builder.state.sliceDoc(child.to, child.nextSibling.from);
+  }
+  return source;
+}
+
+export const math: NodeDecorators = {
+  BlockMath(node, builder) {
+    addRawBlock(node, builder, 'Math');
+    const source = getSource(node, builder);
+    if (source.trim()) {
+      const widget = new BlockPreviewWidget(
+        source,
+        builder.isRevealed(node),
+        element => renderMath(element, source, true),
+      );
+      builder.addWidget(node.to, widget, 1);
+    }
+  },
+  InlineMath(node, builder) {
+    if (builder.isRevealed(node)) {
+      builder.addDecoration(node, mathSource);
+      for (const delimiter of node.getChildren('MathMark')) {
+        builder.addSyntax(delimiter, node);
+      }
+      return;
+    }
+    const text = builder.getText(node);
+    const source = getSource(node, builder);
+    const widget = new RenderedWidget('cm-inlineMath', text, element =>
+      renderMath(element, source, text.startsWith('$$')),
+    );
+    builder.addWidget(node.from, widget, 1);
+    builder.addSyntax(node, node);
+  },
+};
