@@ -23,6 +23,8 @@ export function createPageBuild(): Promise<BuildContext> {
       { in: 'webview/shared/fonts.css', out: 'fonts' },
       { in: 'webview/editor/index.html', out: 'editor' },
       { in: 'webview/editor/main.ts', out: 'editor' },
+      { in: 'webview/renderer/index.html', out: 'renderer' },
+      { in: 'webview/renderer/main.ts', out: 'renderer' },
       { in: 'webview/libraries/highlight.ts', out: 'highlight' },
       { in: 'webview/libraries/katex.ts', out: 'katex' },
       { in: 'webview/libraries/mermaid.ts', out: 'mermaid' },

@@ -24,6 +24,13 @@
   font-weight: 600;
 }
 
+.notice-info {
+  --noticeIcon: var(--infoIcon);
+
+  background: var(--primaryContainer);
+  color: var(--onPrimaryContainer);
+}
+
 .notice-error {
   --noticeIcon: var(--alertIcon);
 }

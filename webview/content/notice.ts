@@ -2,7 +2,7 @@ import { createElement } from './createElement';
 
 /** Builds the box that stands in for content that cannot be shown. It is valid inside a paragraph. */
 export function createNotice(
-  kind: 'error' | 'image',
+  kind: 'error' | 'image' | 'info',
   title: string,
   detail: string,
 ): HTMLElement {
