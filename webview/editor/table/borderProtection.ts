@@ -1,13 +1,7 @@
 import type { EditorState, Text } from '@codemirror/state';
 import type { TextChange } from '../../../src/text/textChange';
-import { createEditedCell, type EditedCell } from './cellRepair';
-import {
-  findTable,
-  getRowIndexAt,
-  getRowPrefix,
-  listRows,
-  type Table,
-} from './tableModel';
+import type { EditedCell } from './cellRepair';
+import { findTable, getRowPrefix, listRows, type Table } from './tableModel';
 import { getEditableEnd, getLinePrefix, isBlankLine } from './tableRow';
 
 /** A change that lies inside `cell`, or outside every table if `cell` is absent. */
@@ -49,9 +43,8 @@ function splitByCell(
       from -= isInsideEscapedPipe(doc, from) ? 1 : 0;
       to += isInsideEscapedPipe(doc, to) ? 1 : 0;
     }
-    const rowIndex = getRowIndexAt(table, from);
     const insert = index === 0 ? joinLines(change.insert) : '';
-    return { from, to, insert, cell: createEditedCell({ cell, rowIndex }) };
+    return { from, to, insert, cell };
   });
 }
 

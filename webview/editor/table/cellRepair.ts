@@ -1,31 +1,16 @@
 import type { ChangeDesc, Text } from '@codemirror/state';
 import type { TextChange } from '../../../src/text/textChange';
-import type { CellLocation } from './tableModel';
-import type { Cell } from './tableRow';
+import { unescapedPipes, type Cell } from './tableRow';
 
 /** A cell whose range is known although its edited text may no longer parse as one cell. */
-export interface EditedCell extends Pick<
+export type EditedCell = Pick<
   Cell,
   'from' | 'to' | 'hasPipeBefore' | 'hasPipeAfter'
-> {
-  isHeader: boolean;
-}
-
-const unescapedPipes = /(?<!\\)\|/g;
-// The editor's parser also splits at "\\|", and sees no table if the header has an extra cell.
-const unescapedHeaderPipes = /(?<=(?<!\\)(?:\\\\)*)\|/g;
+>;
 
 // Without a leading pipe, a row that starts like this loses its first cell or becomes another block.
 const blockStart =
-  /^(?:$|[\s><]|(?:#+|[-+*]|\d+[.)])(?:\s|$)|[-*_ ]{3,}$|```|~~~|\$\$|\[.*\]:)/;
-
-export function createEditedCell({
-  cell,
-  rowIndex,
-}: Pick<CellLocation, 'cell' | 'rowIndex'>): EditedCell {
-  const { from, to, hasPipeBefore, hasPipeAfter } = cell;
-  return { from, to, hasPipeBefore, hasPipeAfter, isHeader: rowIndex === 0 };
-}
+  /^(?:$|[\s><]|(?:#+|[-+*]|\d+[.)])(?:\s|$)|[-*_= ]+$|```|~~~|\$\$|\[.*\]:)/;
 
 export function mapEditedCell(
   cell: EditedCell,
@@ -46,8 +31,7 @@ export function listCellRepairs(doc: Text, cell: EditedCell): TextChange[] {
   if (!cell.hasPipeBefore && blockStart.test(source)) {
     insertText(cell.from, '| ');
   }
-  const pipes = cell.isHeader ? unescapedHeaderPipes : unescapedPipes;
-  for (const { index } of source.matchAll(pipes)) {
+  for (const { index } of source.matchAll(unescapedPipes)) {
     insertText(cell.from + index, '\\');
   }
   if (cell.hasPipeAfter && source.endsWith('\\')) {

@@ -12,6 +12,7 @@ const MIN_TEXT_WIDTH = 2.5;
 const MIN_PREFERRED_WIDTH = 4;
 /** Longer text wraps before the table scrolls. */
 const WRAP_WIDTH = 9;
+const GROWTH_STEP = 8;
 const MAX_WORD_WIDTH = 20;
 const MAX_PREFERRED_WIDTH = 40;
 /** A column widens until its longest text takes about this many lines. */
@@ -50,19 +51,26 @@ export function measureColumns(
   return widths;
 }
 
+/** A wide column grows in steps, so that the grid does not shift with each keystroke. */
+function roundUpWidth(width: number): number {
+  const step = width > WRAP_WIDTH ? GROWTH_STEP : 1;
+  return Math.ceil(width / step) * step;
+}
+
 /** Returns the inline style that lays out a row's cells. */
 export function formatRowStyle(widths: ColumnWidth[]): string {
   let minRowWidth = 0;
   const tracks = widths.map(({ longestText, longestWord }) => {
+    const textWidth = roundUpWidth(longestText);
     const minWidth = Math.max(
       MIN_TEXT_WIDTH,
-      Math.min(longestText, WRAP_WIDTH),
+      Math.min(textWidth, WRAP_WIDTH),
       Math.min(longestWord, MAX_WORD_WIDTH),
-      Math.min(longestText / WRAPPED_LINE_COUNT, MAX_WORD_WIDTH),
+      Math.min(textWidth / WRAPPED_LINE_COUNT, MAX_WORD_WIDTH),
     );
     const preferredWidth = Math.max(
       MIN_PREFERRED_WIDTH,
-      Math.min(longestText, MAX_PREFERRED_WIDTH),
+      Math.min(textWidth, MAX_PREFERRED_WIDTH),
     );
     minRowWidth += minWidth + CELL_PADDING;
     return `minmax(${minWidth + CELL_PADDING}ch, ${preferredWidth + CELL_PADDING}fr)`;

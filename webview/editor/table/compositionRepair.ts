@@ -6,12 +6,7 @@ import {
   type Transaction,
 } from '@codemirror/state';
 import { ViewPlugin } from '@codemirror/view';
-import {
-  createEditedCell,
-  listCellRepairs,
-  mapEditedCell,
-  type EditedCell,
-} from './cellRepair';
+import { listCellRepairs, mapEditedCell, type EditedCell } from './cellRepair';
 import { findCell } from './tableModel';
 
 const repairEffect = StateEffect.define();
@@ -40,10 +35,9 @@ function findEnclosingCell(
   from: number,
   to: number,
 ): EditedCell | null {
-  const location = findCell(state, from);
   const candidates = [
     state.field(composedCellField, false),
-    location && createEditedCell(location),
+    findCell(state, from)?.cell,
   ];
   return (
     candidates.find(cell => cell && cell.from <= from && to <= cell.to) ?? null

@@ -7,6 +7,7 @@ import {
   ViewPlugin,
   type ViewUpdate,
 } from '@codemirror/view';
+import type { SyntaxNode } from '@lezer/common';
 import { shouldRebuildDecorations } from '../rich/updatePolicy';
 import {
   formatRowStyle,
@@ -14,27 +15,21 @@ import {
   type ColumnWidth,
 } from './columnWidths';
 import { decorateRow, hideDelimiterRow, markCells } from './rowDecorations';
-import { listRows, readTable, type Table } from './tableModel';
+import { listRows, readTable } from './tableModel';
+import { wrapTable } from './tableWrappers';
 
-// Its attributes never change, because a new element would lose the horizontal scroll position.
-const tableWrapper = BlockWrapper.create({
-  tagName: 'div',
-  attributes: { class: 'cm-table' },
-  rank: 0,
-});
-
-function listVisibleTables({ state, viewport }: EditorView): Table[] {
-  const tables: Table[] = [];
+function listVisibleTableNodes({ state, viewport }: EditorView): SyntaxNode[] {
+  const nodes: SyntaxNode[] = [];
   syntaxTree(state).iterate({
     ...viewport,
-    enter: node => {
-      if (node.name === 'Table') {
-        tables.push(readTable(state.doc, node));
+    enter: cursor => {
+      if (cursor.name === 'Table') {
+        nodes.push(cursor.node);
       }
-      return !node.type.is('LeafBlock');
+      return !cursor.type.is('LeafBlock');
     },
   });
-  return tables;
+  return nodes;
 }
 
 function isBulkEdit(transaction: Transaction): boolean {
@@ -81,8 +76,10 @@ class GridView {
   }
 
   private buildGrid(view: EditorView): void {
-    const tables = listVisibleTables(view);
-    const caret = view.state.selection.main.head;
+    const { doc, selection } = view.state;
+    const nodes = listVisibleTableNodes(view);
+    const tables = nodes.map(node => readTable(doc, node));
+    const caret = selection.main.head;
     const columnWidths = new Map<number, ColumnWidth[]>();
     const cellMarks: Range<Decoration>[] = [];
     const decorations = tables.map(hideDelimiterRow);
@@ -100,11 +97,8 @@ class GridView {
       }
     }
     this.columnWidths = columnWidths;
-    // A range that reached the table's end would also wrap the button below the table.
     this.wrappers = BlockWrapper.set(
-      tables.map(({ doc, from, to }) =>
-        tableWrapper.range(from, doc.lineAt(to).from + 1),
-      ),
+      nodes.flatMap(node => wrapTable(doc, node)),
     );
     this.cellMarks = Decoration.set(cellMarks);
     this.decorations = Decoration.set(decorations, true);

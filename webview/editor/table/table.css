@@ -14,6 +14,15 @@
   --spaceWidth: 1ch;
 }
 
+.cm-tableQuote {
+  padding-left: calc(1.0625rem - 3px);
+  border-left: 3px solid var(--primary);
+}
+
+.cm-tableListItem {
+  padding-left: 1.5rem;
+}
+
 .cm-editor .cm-table .cm-line.cm-tableRow {
   position: relative;
   display: grid;

@@ -19,7 +19,8 @@ export interface Row {
   cells: [Cell, ...Cell[]];
 }
 
-const unescapedPipe = /(?<!\\)\|/;
+/** As in GitHub Flavored Markdown, any backslash before a pipe escapes it, also in code. */
+export const unescapedPipes = /(?<!\\)\|/g;
 
 /** Returns the quote markers and indentation that start `lineText`. */
 export function getLinePrefix(lineText: string): string {
@@ -58,7 +59,7 @@ export function parseRow(
 ): Row {
   const from = line.from + prefixLength;
   const to = line.from + line.text.length;
-  const sources = line.text.slice(prefixLength).split(unescapedPipe);
+  const sources = line.text.slice(prefixLength).split(unescapedPipes);
   const cells: Cell[] = [];
   let cellFrom = from;
   for (const [index, source] of sources.entries()) {
