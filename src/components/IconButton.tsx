@@ -12,12 +12,15 @@ interface IconButtonProps extends TouchableProps {
   label: string;
   /** Makes the button a toggle. */
   isActive?: boolean;
+  /** Gives a button that is not a toggle the look of an active one. */
+  isTonal?: boolean;
 }
 
 export default function IconButton({
   icon,
   label,
   isActive,
+  isTonal = isActive,
   style,
   ...touchableProps
 }: IconButtonProps): ReactElement {
@@ -30,10 +33,10 @@ export default function IconButton({
       aria-checked={isActive}
       style={[styles.base, style]}
     >
-      {isActive && <View style={styles.activeIndicator} />}
+      {isTonal && <View style={styles.activeIndicator} />}
       <AppIcon
         icon={icon}
-        color={isActive ? 'onPrimaryContainer' : 'onSurfaceVariant'}
+        color={isTonal ? 'onPrimaryContainer' : 'onSurfaceVariant'}
       />
     </Touchable>
   );

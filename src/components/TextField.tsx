@@ -1,4 +1,10 @@
-import { useState, type ReactElement, type ReactNode } from 'react';
+import {
+  useState,
+  type ComponentRef,
+  type ReactElement,
+  type ReactNode,
+  type Ref,
+} from 'react';
 import {
   StyleSheet,
   TextInput,
@@ -14,6 +20,7 @@ import AppText from './AppText';
 import { useAnnouncement } from './useAnnouncement';
 
 interface TextFieldProps extends Omit<TextInputProps, 'style'> {
+  ref?: Ref<ComponentRef<typeof TextInput>>;
   label: string;
   /** `labelled` shows the label above the value. The others use it as the placeholder. */
   variant?: 'labelled' | 'compact' | 'search';

@@ -19,3 +19,11 @@ export function requestEditor<Name extends keyof EditorPageApi>(
   return async (_dispatch, _getState, { pages }) =>
     (await pages.editor?.request(name, ...args).catch(() => null)) ?? null;
 }
+
+/** Moves input focus to the editor, which opens the soft keyboard on a phone. */
+export function focusEditor(): AppThunk {
+  return (_dispatch, _getState, { pages }) => {
+    pages.editor?.notify('setFocus', true);
+    pages.editor?.requestFocus();
+  };
+}

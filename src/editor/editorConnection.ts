@@ -11,6 +11,7 @@ import { reportUnusableImage, saveImage } from '../photos/saveImage';
 import type { AppDispatch, AppThunk, StartListening } from '../store/types';
 import { createPageHost } from '../view/pageHost';
 import { selectMode } from '../view/selectors';
+import { viewActions } from '../view/viewSlice';
 import { notifyEditor } from './editorCalls';
 import { editorDisconnected, editorReported } from './editorSlice';
 import { showOpenTarget } from './openTarget';
@@ -50,6 +51,7 @@ export function createEditorHost(dispatch: AppDispatch): EditorHostApi {
     reportFocus: isFocused => dispatch(editorReported({ isFocused })),
     reportFormatState: formatState => dispatch(editorReported({ formatState })),
     reportFindStatus: findStatus => dispatch(editorReported({ findStatus })),
+    closeFindBar: () => dispatch(viewActions.findVisibilityChanged(false)),
     listNoteSuggestions: () => dispatch(listNoteSuggestions()),
     saveImage: (documentId, image) => dispatch(saveImage(documentId, image)),
     reportUnusableImage: byteCount => dispatch(reportUnusableImage(byteCount)),

@@ -5,7 +5,7 @@ import type { AsyncAppThunk } from '../store/types';
 import { scrollToLine } from '../view/scrollSync';
 import { selectLayout } from '../view/selectors';
 import { viewActions } from '../view/viewSlice';
-import { requestEditor } from './editorCalls';
+import { focusEditor, requestEditor } from './editorCalls';
 
 /** Shows what the active document was opened for, once the document and the editor are both ready. */
 export function showOpenTarget(): AsyncAppThunk {
@@ -32,8 +32,7 @@ export function showOpenTarget(): AsyncAppThunk {
       dispatch(scrollToLine(target.range.line));
       editor.notify('markRange', target.range);
     } else {
-      editor.notify('setFocus', true);
-      editor.requestFocus();
+      dispatch(focusEditor());
     }
   };
 }

@@ -7,8 +7,14 @@ import { createImageRenderer } from '../content/image';
 import { applyAppearance } from '../shared/applyAppearance';
 import { connectToApp } from '../shared/connectToApp';
 import { baseExtensions } from './baseExtensions';
+import { createFormattingApi } from './commands/createFormattingApi';
+import { getFormatState } from './commands/formatState';
+import { createStateReporter } from './commands/stateReporter';
+import { typingRules } from './commands/typingRules';
 import { createCountReporter } from './counts/countReporter';
 import { createDocumentSync, createUnloadedState } from './documentSync';
+import { createFindApi } from './find/createFindApi';
+import { createFindExtension } from './find/findExtension';
 import { listHeadings } from './headings';
 import { createLinkOpener } from './links/linkOpener';
 import { createNoteCompletion } from './links/noteCompletion';
@@ -60,6 +66,11 @@ function createEditorPage(app: Remote<EditorHostApi>): Partial<EditorPageApi> {
       ),
       baseExtensions,
       createCountReporter(counts => app.notify('reportCounts', counts)),
+      typingRules,
+      createStateReporter(getFormatState, formatState =>
+        app.notify('reportFormatState', formatState),
+      ),
+      createFindExtension(app),
     ];
   }
 
@@ -67,6 +78,8 @@ function createEditorPage(app: Remote<EditorHostApi>): Partial<EditorPageApi> {
     ...createDocumentSync(view, createExtensions, edit =>
       app.notify('reportEdit', edit),
     ),
+    ...createFormattingApi(view),
+    ...createFindApi(view),
     setAppearance: appearance => {
       applyAppearance(appearance);
       view.requestMeasure();

@@ -4,19 +4,20 @@ import ListTree from 'lucide-react-native/icons/list-tree';
 import PanelLeft from 'lucide-react-native/icons/panel-left';
 import Search from 'lucide-react-native/icons/search';
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { navigateBack } from '../../document/openDocument';
 import { selectIsDocumentReady } from '../../document/selectors';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { modalOpened } from '../../store/modalSlice';
-import { SIDEBAR_WIDTH, space } from '../../theme/tokens';
+import { space } from '../../theme/tokens';
 import { useIsWideLayout } from '../../theme/useIsWideLayout';
 import { viewActions } from '../../view/viewSlice';
 import IconButton from '../IconButton';
 import MenuButton from '../modal/MenuButton';
 import DocumentTitle from './DocumentTitle';
 import SaveButton from './SaveButton';
+import { useScaledPaneWidth } from './useScaledPaneWidth';
 import ViewControls from './ViewControls';
 
 const MIN_SINGLE_ROW_WIDTH = 660;
@@ -33,21 +34,18 @@ export default function DocumentHeader({
 }: DocumentHeaderProps): ReactElement {
   const dispatch = useAppDispatch();
   const isWideLayout = useIsWideLayout();
-  const { width: windowWidth, fontScale } = useWindowDimensions();
+  const scaledWidth = useScaledPaneWidth();
   const isSoftKeyboardVisible = useKeyboardState(
     keyboard => keyboard.height >= MIN_SOFT_KEYBOARD_HEIGHT,
   );
   const isReady = useAppSelector(selectIsDocumentReady);
   const isAutosaveOn = useAppSelector(state => state.settings.autosave);
   const isFindOpen = useAppSelector(state => state.view.isFindOpen);
-  const isSidebarVisible =
-    useAppSelector(state => state.view.isSidebarVisible) && isWideLayout;
+  const isSidebarVisible = useAppSelector(state => state.view.isSidebarVisible);
   const hasPreviousFile = useAppSelector(
     state => state.document.backUris.length > 0,
   );
 
-  const scaledWidth =
-    (windowWidth - (isSidebarVisible ? SIDEBAR_WIDTH : 0)) / fontScale;
   const isSingleRow = scaledWidth >= MIN_SINGLE_ROW_WIDTH;
 
   return (

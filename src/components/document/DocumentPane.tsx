@@ -2,9 +2,12 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useAppSelector } from '../../store/hooks';
 import type { Palette } from '../../theme/palette';
 import { useIsWideLayout } from '../../theme/useIsWideLayout';
 import { useStyles } from '../../theme/usePalette';
+import FindBar from '../find/FindBar';
+import FormattingToolbar from '../toolbar/FormattingToolbar';
 import DocumentBanners from './DocumentBanners';
 import DocumentBody from './DocumentBody';
 import DocumentFooter from './DocumentFooter';
@@ -19,10 +22,12 @@ export default function DocumentPane({ uri }: DocumentPaneProps): ReactElement {
   const insets = useSafeAreaInsets();
   const isWideLayout = useIsWideLayout();
   const isKeyboardVisible = useKeyboardState(keyboard => keyboard.isVisible);
+  const isFindOpen = useAppSelector(state => state.view.isFindOpen);
 
   return (
     <View style={styles.pane}>
       <DocumentHeader uri={uri} />
+      {isFindOpen && <FindBar />}
       <DocumentBanners uri={uri} />
       <DocumentBody uri={uri} />
       <View
@@ -32,6 +37,7 @@ export default function DocumentPane({ uri }: DocumentPaneProps): ReactElement {
         ]}
       >
         <DocumentFooter />
+        <FormattingToolbar />
       </View>
     </View>
   );
