@@ -1,7 +1,8 @@
 import type { EntryLocation } from '../../src/services/FolderStore';
 import type { WindowApi, WindowEvent } from '../windowApi';
 import { resolveExistingPath, type ResolveRootPath } from './entryPaths';
-import { watchDirectory, watchFile } from './entryWatchers';
+import { watchDirectory } from './watchDirectory';
+import { watchPath } from './watchPath';
 
 /** What Electron, or the dev preview in its place, does for a window. */
 export interface WindowHost {
@@ -24,7 +25,7 @@ export class WindowSession {
     startWatch: async (watchId, kind, { accessGrant, path }) => {
       const controller = new AbortController();
       this.controllersByWatchId.set(watchId, controller);
-      const watchEntry = kind === 'file' ? watchFile : watchDirectory;
+      const watchEntry = kind === 'file' ? watchPath : watchDirectory;
       await watchEntry({
         rootPath: await this.resolveRootPath(accessGrant),
         relativePath: path,

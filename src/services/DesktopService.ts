@@ -15,6 +15,6 @@ export interface DesktopService {
   setCloseHandler: (handler: () => Promise<boolean>) => () => void;
   /** Follows the path, so it outlives the file's deletion. The app's own writes are reported too. */
   watchFile: WatchEntry;
-  /** Reports the visible children that are added, renamed or removed. */
+  /** Reports the changes to the directory's children that the tree can show. */
   watchDirectory: WatchEntry;
 }
