@@ -5,6 +5,9 @@ import type {
 import type { ShortcutName } from '../src/shortcuts/shortcutTable';
 import type { SendRequest } from './ipc';
 
+export const REQUEST_CHANNEL = 'request';
+export const EVENT_CHANNEL = 'event';
+
 /** The requests behind `DesktopService`. */
 export interface WindowApi {
   revealEntry: (location: EntryLocation) => Promise<void>;

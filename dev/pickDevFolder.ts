@@ -1,6 +1,4 @@
-import { Appearance } from 'react-native';
 import type { FolderGrant } from '../src/services/FolderStore';
-import { darkPalette, lightPalette } from '../src/theme/palette';
 import { devClient } from './devClient';
 import './pickDevFolder.css';
 
@@ -29,11 +27,6 @@ export async function pickDevFolder(): Promise<FolderGrant | null> {
     className: 'folder-picker',
     ariaLabel: 'Choose a folder',
   });
-  const palette =
-    Appearance.getColorScheme() === 'dark' ? darkPalette : lightPalette;
-  for (const [role, color] of Object.entries(palette)) {
-    dialog.style.setProperty(`--${role}`, color);
-  }
   dialog.append(form);
   document.body.append(dialog);
 

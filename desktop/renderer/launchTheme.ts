@@ -7,13 +7,15 @@ const STORAGE_KEY = 'launchTheme';
 
 export function setLaunchTheme(theme: ThemeSetting): void {
   localStorage.setItem(STORAGE_KEY, theme);
-  paintLaunchBackground();
+  applyWindowTheme();
 }
 
-export function paintLaunchBackground(): void {
+/** Colors what React Native does not draw: the launch background, scrollbars and tooltips. */
+export function applyWindowTheme(): void {
   const theme = localStorage.getItem(STORAGE_KEY) ?? 'system';
   const colorScheme = theme === 'system' ? Appearance.getColorScheme() : theme;
-  document.body.style.background = (
-    colorScheme === 'dark' ? darkPalette : lightPalette
-  ).background;
+  const palette = colorScheme === 'dark' ? darkPalette : lightPalette;
+  for (const [role, color] of Object.entries(palette)) {
+    document.documentElement.style.setProperty(`--${role}`, color);
+  }
 }

@@ -30,7 +30,13 @@ main {
   display: flex;
 }
 
-/* As on the phones, the text of the app's own controls cannot be selected. */
 body {
+  background: var(--background);
+  scrollbar-color: var(--outline) transparent;
+  /* As on the phones, the text of the app's own controls cannot be selected. */
   user-select: none;
+}
+
+* {
+  scrollbar-width: thin;
 }

@@ -15,9 +15,20 @@ export function createDevServerPlugin(devRoot: string): Plugin {
     );
     middlewares.use('/api', createApiMiddleware(createDevHandlers(devRoot)));
     middlewares.use('/pages', sirv(PAGES_DIRECTORY, { dev: true, etag: true }));
+    // Vite's own route would open any path in an editor.
+    middlewares.use('/__open-in-editor', (_request, response) =>
+      response.writeHead(404).end(),
+    );
   }
   return {
     name: 'birchmark-dev-server',
+    // By default Vite serves the whole project, which contains the default `devRoot`.
+    // It still serves each module that the app imports.
+    config: () => ({
+      server: {
+        fs: { allow: ['.', '../assets'] },
+      },
+    }),
     configureServer: addRoutes,
     configurePreviewServer: addRoutes,
   };
