@@ -19,6 +19,7 @@ import { logFailure } from '../utils/logFailure';
 import { startPrefsStorage } from '../view/prefsStorage';
 import { startPreviewUpdates } from '../view/rendererConnection';
 import { startScrollSync } from '../view/scrollSync';
+import { startLiveReload } from '../watch/liveReload';
 import { readPersistedState, startPersistence } from './persistedState';
 import { rootReducer } from './rootReducer';
 import type { AppDispatch, RootState, StoreContext } from './types';
@@ -63,6 +64,9 @@ export async function createAppStore(services: AppServices): Promise<AppStore> {
   startPreviewUpdates(startListening);
   startScrollSync(startListening);
   startPrefsStorage(startListening);
+  if (services.desktop) {
+    startLiveReload(startListening, services.desktop);
+  }
 
   const store: AppStore = configureStore({
     reducer: rootReducer,
