@@ -144,7 +144,7 @@ export const documentSlice = createSlice({
         updateDocument(state, documentId, { ...edited, revision });
       }
     },
-    /** Replaces the buffer with what is on disk, if it is still at `revision`. */
+    /** Replaces the buffer, which is at `revision`, with what is on disk. */
     documentReloaded(
       state,
       {
@@ -152,9 +152,6 @@ export const documentSlice = createSlice({
       }: PayloadAction<DocumentVersion & { file: FormattedText | LoadError }>,
     ) {
       const { documentId, revision, file } = payload;
-      if (findDocument(state, documentId)?.revision !== revision) {
-        return;
-      }
       if (!isLoadError(file)) {
         updateDocument(state, documentId, {
           ...createCleanBuffer(file),

@@ -71,17 +71,18 @@ export function reloadDocument(
       documentId: document.documentId,
       revision: document.revision,
     };
-    if (
-      pages.editor &&
-      getState().document.activeDocumentId === document.documentId
-    ) {
-      const text = isLoadError(file) ? null : file.text;
-      const isAccepted = await pages.editor
-        .request('reloadDocument', version, text)
-        .catch(() => false);
-      if (!isAccepted) {
-        return;
-      }
+    const text = isLoadError(file) ? null : file.text;
+    // The editor is asked about a closed document too, because its last edit can still be in flight.
+    const isAccepted = await pages.editor
+      ?.request('reloadDocument', version, text)
+      .catch(() => false);
+    const isActive =
+      getState().document.activeDocumentId === version.documentId;
+    const isEdited =
+      selectDocument(getState(), version.documentId)?.revision !==
+      version.revision;
+    if (isEdited || (isActive && isAccepted === false)) {
+      return;
     }
     dispatch(documentActions.documentReloaded({ ...version, file }));
   };
