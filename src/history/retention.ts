@@ -37,10 +37,12 @@ export function retireSnapshot(snapshot: Snapshot): Snapshot {
 
 /** Returns whether the newest snapshot is a save that the save at `now` continues and can replace. */
 function isLastSaveSuperseded(snapshots: Snapshot[], now: number): boolean {
+  const newest = snapshots.at(-1);
   const precedingTime = snapshots.at(-2)?.createdAt ?? 0;
   return (
-    snapshots.at(-1)?.cause === 'lastSave' &&
-    now - precedingTime < SAVE_SNAPSHOT_INTERVAL_MS
+    newest?.cause === 'lastSave' &&
+    newest.createdAt - precedingTime < SAVE_SNAPSHOT_INTERVAL_MS &&
+    now - newest.createdAt < SAVE_SNAPSHOT_INTERVAL_MS
   );
 }
 
