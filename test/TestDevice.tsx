@@ -35,6 +35,16 @@ export class TestDevice {
     this.keyValueStore.values.set(key, JSON.stringify(value));
   }
 
+  listRecoveryTexts() {
+    return [...this.keyValueStore.values]
+      .filter(([key]) => key.startsWith('recovery:'))
+      .map(
+        ([, record]) =>
+          JSON.parse(this.privateFiles.values.get(JSON.parse(record).fileName))
+            .content,
+      );
+  }
+
   /** Returns the services and pages of one launch. */
   createLaunch(overrides: Partial<AppServices> = {}) {
     const pages = {
