@@ -1,38 +1,44 @@
-import type { Extension } from '@codemirror/state';
+import type { EditorState, Extension } from '@codemirror/state';
 import { EditorView } from '@codemirror/view';
 import { findTableAbove } from './borderProtection';
 import { findCell, getRowPrefix } from './tableModel';
 
-/** To type over several cells, a browser would merge their elements and move text between them. */
-function clearSelectedCells(view: EditorView): void {
-  const { state } = view;
+/** To type over such a selection, a browser would merge the cells' elements and lose text. */
+function isBorderSelected(state: EditorState): boolean {
   const { from, to, empty } = state.selection.main;
-  const location = !empty && (findCell(state, from) ?? findCell(state, to));
-  if (location && (from < location.cell.from || to > location.cell.to)) {
-    view.dispatch(state.replaceSelection(''), { userEvent: 'input.type' });
-  }
+  const location = empty
+    ? null
+    : (findCell(state, from) ?? findCell(state, to));
+  return (
+    location !== null && (from < location.cell.from || to > location.cell.to)
+  );
 }
 
-/** Adds the blank line below a table now, because adding it above composed text would end the composition. */
-function separateFromTable(view: EditorView): void {
-  const { state } = view;
-  const table = findTableAbove(state, state.selection.main.from);
-  if (table) {
-    view.dispatch(state.replaceSelection(`\n${getRowPrefix(table)}`), {
-      userEvent: 'input.type',
-    });
-  }
+function typeText(view: EditorView, text: string): void {
+  view.dispatch(view.state.replaceSelection(text), {
+    userEvent: 'input.type',
+    scrollIntoView: true,
+  });
 }
 
 /** Makes the edits that cannot wait until the browser has changed the DOM. */
-export const inputPreparation: Extension = EditorView.domEventObservers({
-  beforeinput: ({ inputType }, view) => {
-    if (inputType === 'insertText') {
-      clearSelectedCells(view);
+export const inputPreparation: Extension = EditorView.domEventHandlers({
+  beforeinput: ({ inputType, data }, view) => {
+    const isHandled =
+      inputType === 'insertText' && isBorderSelected(view.state);
+    if (isHandled) {
+      typeText(view, data ?? '');
     }
+    return isHandled;
   },
   compositionstart: (_event, view) => {
-    clearSelectedCells(view);
-    separateFromTable(view);
+    if (isBorderSelected(view.state)) {
+      typeText(view, '');
+    }
+    // Adding the blank line later, above composed text, would end the composition.
+    const table = findTableAbove(view.state, view.state.selection.main.from);
+    if (table) {
+      typeText(view, `\n${getRowPrefix(table)}`);
+    }
   },
 });

@@ -1,12 +1,21 @@
 .cm-table {
   /* The width of the one padding space that each cell shows. */
   --spaceWidth: 0.28em;
+  --cellPadding: 0.55em 0.8em;
 
   /* Without containment, a wide table would widen the whole document. */
   contain: inline-size;
   overflow: auto hidden;
   border: 1px solid var(--outlineVariant);
   border-radius: var(--blockRadius);
+  /* A shadow marks each edge with more columns. At either end, a layer that scrolls covers it. */
+  background:
+    linear-gradient(var(--surface) 0 0) left / 16px no-repeat local,
+    linear-gradient(var(--surface) 0 0) right / 16px no-repeat local,
+    linear-gradient(to right, var(--outlineVariant), transparent) left / 12px
+      no-repeat,
+    linear-gradient(to left, var(--outlineVariant), transparent) right / 12px
+      no-repeat;
   font-size: 0.9375em;
 }
 
@@ -54,7 +63,7 @@
 }
 
 .cm-tableCell {
-  padding: 8px 12px;
+  padding: var(--cellPadding);
   white-space: pre-wrap;
 
   &:has(.cm-tableBorder) {
@@ -125,7 +134,7 @@
 }
 
 .cm-tableMissingCell {
-  padding: 8px 12px;
+  padding: var(--cellPadding);
 }
 
 .cm-tableExit {
