@@ -1,5 +1,6 @@
 import { readFile } from 'node:fs/promises';
 import { context, type BuildContext, type Plugin } from 'esbuild';
+import { createLicensesDocument } from './licensesDocument';
 
 /** Relative to the project root. The native projects and the desktop app bundle this directory. */
 export const PAGES_DIRECTORY = 'build/pages';
@@ -17,7 +18,7 @@ const katexWoff2Only: Plugin = {
     })),
 };
 
-export function createPageBuild(): Promise<BuildContext> {
+export async function createPageBuild(): Promise<BuildContext> {
   return context({
     entryPoints: [
       { in: 'webview/shared/fonts.css', out: 'fonts' },
@@ -25,6 +26,7 @@ export function createPageBuild(): Promise<BuildContext> {
       { in: 'webview/editor/main.ts', out: 'editor' },
       { in: 'webview/renderer/index.html', out: 'renderer' },
       { in: 'webview/renderer/main.ts', out: 'renderer' },
+      { in: 'webview/libraries/documents.ts', out: 'documents' },
       { in: 'webview/libraries/highlight.ts', out: 'highlight' },
       { in: 'webview/libraries/katex.ts', out: 'katex' },
       { in: 'webview/libraries/mermaid.ts', out: 'mermaid' },
@@ -37,6 +39,12 @@ export function createPageBuild(): Promise<BuildContext> {
     target: ['safari16.4', 'chrome110'],
     // Font URLs fail CORS in a sandboxed iframe.
     loader: { '.html': 'copy', '.woff2': 'dataurl' },
+    define: {
+      BUNDLED_DOCUMENTS: JSON.stringify({
+        guide: await readFile('assets/markdown-guide.md', 'utf8'),
+        licenses: createLicensesDocument(),
+      }),
+    },
     plugins: [katexWoff2Only],
   });
 }

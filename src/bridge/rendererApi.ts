@@ -1,3 +1,4 @@
+import type { BundledDocumentApi } from './bundledDocumentApi';
 import type {
   DocumentEdit,
   DocumentSnapshot,
@@ -14,7 +15,8 @@ export interface TableSortState {
 }
 
 /** What the app can call on the renderer page. */
-export interface RendererPageApi extends PageApi, ScrollApi {
+export interface RendererPageApi
+  extends PageApi, ScrollApi, BundledDocumentApi {
   /**
    * Replaces the blocks that changed. A null `scrollLine` keeps the reading position.
    * The app sends the next revision only after this call has returned.

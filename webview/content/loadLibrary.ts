@@ -1,27 +1,26 @@
 import type { HLJSApi } from 'highlight.js';
 import type katex from 'katex';
 import type { Mermaid } from 'mermaid';
-
-interface Libraries {
-  katexLibrary: typeof katex;
-  mermaidLibrary: Mermaid;
-  highlightLibrary: HLJSApi;
-}
+import type { BundledDocumentName } from '../../src/bridge/bundledDocumentApi';
 
 declare global {
   // A classic script has no exports, so each script in webview/libraries sets one of these.
   interface Window {
-    katexLibrary?: Libraries['katexLibrary'];
-    mermaidLibrary?: Libraries['mermaidLibrary'];
-    highlightLibrary?: Libraries['highlightLibrary'];
+    katexLibrary?: typeof katex;
+    mermaidLibrary?: Mermaid;
+    highlightLibrary?: HLJSApi;
+    documentsLibrary?: Record<BundledDocumentName, string>;
   }
 }
 
-const fileNamesByLibrary: Record<keyof Libraries, string[]> = {
+const fileNamesByLibrary = {
   katexLibrary: ['katex.css', 'katex.js'],
   mermaidLibrary: ['mermaid.js'],
   highlightLibrary: ['highlight.js'],
+  documentsLibrary: ['documents.js'],
 };
+
+type Libraries = Required<Pick<Window, keyof typeof fileNamesByLibrary>>;
 
 const requests = new Map<keyof Libraries, Promise<void>>();
 

@@ -151,11 +151,11 @@ export class Preview {
   /** Renders the rest of the document, one group per task, for screen readers and for selecting. */
   private schedulePrerender(delayMs: number): void {
     window.clearTimeout(this.prerenderTimer);
-    if (this.model.text.length > MAX_PRERENDERED_LENGTH) {
-      return;
-    }
     this.prerenderTimer = window.setTimeout(() => {
-      if (this.view.renderNextGroup(-Infinity, Infinity)) {
+      if (this.model.text.length > MAX_PRERENDERED_LENGTH) {
+        // "Select all" ends at the last rendered text.
+        this.view.renderLine(Infinity);
+      } else if (this.view.renderNextGroup(-Infinity, Infinity)) {
         this.viewport.refreshView();
         this.schedulePrerender(0);
       }

@@ -4,6 +4,7 @@ import type {
   RendererPageApi,
 } from '../../src/bridge/rendererApi';
 import { listenForShortcuts } from '../../src/shortcuts/domShortcuts';
+import { loadLibrary } from '../content/loadLibrary';
 import { applyAppearance } from '../shared/applyAppearance';
 import { connectToApp } from '../shared/connectToApp';
 import { handleClick } from './handleClick';
@@ -28,7 +29,16 @@ function createRendererPage(app: Remote<RendererHostApi>): RendererPageApi {
       handleClick(preview, target, link => app.notify('openLink', link));
     }
   });
+  document.addEventListener('copy', () => preview?.view.renderSelection());
   listenForShortcuts(window, name => app.notify('reportShortcut', name));
+
+  function openPreview(documentId: string): Preview {
+    if (preview?.documentId !== documentId) {
+      preview?.destroy();
+      preview = new Preview(documentId, app);
+    }
+    return preview;
+  }
 
   function scrollToLine(scrollLine: number): void {
     preview?.viewport.scrollToLine(scrollLine - 1);
@@ -38,14 +48,14 @@ function createRendererPage(app: Remote<RendererHostApi>): RendererPageApi {
     setAppearance: applyAppearance,
     scrollToLine,
     renderDocument: ({ documentId, revision, text }, scrollLine) => {
-      if (preview?.documentId !== documentId) {
-        preview?.destroy();
-        preview = new Preview(documentId, app);
-      }
-      preview.setText(text, revision);
+      openPreview(documentId).setText(text, revision);
       if (scrollLine !== null) {
         scrollToLine(scrollLine);
       }
+    },
+    renderBundledDocument: async name => {
+      const documents = await loadLibrary('documentsLibrary');
+      openPreview(name).setText(documents[name], 0);
     },
     saveTableOrder: () => void preview?.saveTableOrder(),
     getTableSorts: () => preview?.tableSorts ?? [],

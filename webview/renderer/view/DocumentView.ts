@@ -54,6 +54,15 @@ export class DocumentView {
     return group;
   }
 
+  /** Renders the selected groups that the reader has not been to, so that a copy includes them. */
+  renderSelection(): void {
+    const selection = window.getSelection();
+    const selectedGroups = this.groups.filter(
+      ({ isStale, element }) => isStale && selection?.containsNode(element),
+    );
+    selectedGroups.forEach(group => group.renderChunks(this.embedLoader));
+  }
+
   getLineTop(line: number): number {
     const group = this.renderLine(line);
     return group ? findLinePoint(group, 'line', line).top : 0;
