@@ -53,6 +53,26 @@
   line-height: normal;
 }
 
+.diagram .mermaid-flowchart :is(.node, .cluster) rect:not([rx]) {
+  rx: 10px;
+}
+
+/* Mermaid draws a timeline's axis in a fixed color. */
+.diagram .lineWrapper > * {
+  fill: var(--outline);
+  stroke: var(--outline);
+}
+
+/* An outline keeps a label readable on a fill that the document has chosen. */
+.diagram
+  .node:has(> [fill]:not([fill^='var('], [fill='none']))
+  text:not([fill]) {
+  paint-order: stroke;
+  stroke: var(--surface);
+  stroke-linejoin: round;
+  stroke-width: 3px;
+}
+
 @media screen {
   .diagram > svg {
     min-width: var(--minDiagramWidth);

@@ -1,5 +1,6 @@
 import DOMPurify from 'dompurify';
-import type { InitializeConfig, MermaidError } from 'mermaid';
+import type { MermaidError } from 'mermaid';
+import { diagramConfig } from './diagramConfig';
 import { loadLibrary } from './loadLibrary';
 import { createNotice } from './notice';
 import { StringCache } from './StringCache';
@@ -8,21 +9,13 @@ import { StringCache } from './StringCache';
 const MIN_SCALE = 0.7;
 const MAX_CACHE_LENGTH = 4_000_000;
 
-// The colors are custom properties in diagram.css, so a theme change draws nothing again.
-const config: InitializeConfig = {
-  theme: 'base',
-  securityLevel: 'strict',
-  fontFamily: '"Inter Variable", sans-serif',
-  themeVariables: { fontSize: '14px' },
-  flowchart: { minNodeWidth: 0, padding: 12, nodeSpacing: 28, rankSpacing: 32 },
-};
-
 const svgCache = new StringCache(MAX_CACHE_LENGTH);
 
 async function drawSvg(source: string): Promise<string> {
   const mermaid = await loadLibrary('mermaidLibrary');
-  await mermaid.prepare(source, { config });
-  const svg = DOMPurify.sanitize(mermaid.renderSync(source, { config }).svg, {
+  const options = { config: diagramConfig };
+  await mermaid.prepare(source, options);
+  const svg = DOMPurify.sanitize(mermaid.renderSync(source, options).svg, {
     USE_PROFILES: { svg: true, svgFilters: true },
     FORBID_TAGS: ['image', 'feImage', 'style'],
   });

@@ -13,6 +13,7 @@ import { sanitizeHtml, TOKEN_ATTRIBUTE } from './sanitizeHtml';
 
 /** The token attributes that the sanitizer has to see. */
 const SANITIZED_ATTRIBUTES = ['href', 'type'];
+const LONG_CELL_LENGTH = 30;
 /** The variation selector keeps iOS from drawing the arrow as an emoji. */
 const BACK_LINK_TEXT = '\u21a9\ufe0e';
 
@@ -69,6 +70,12 @@ function frameTables(element: HTMLElement): void {
     table.replaceWith(frame);
     frame.append(table);
   }
+  for (const cell of element.querySelectorAll('td')) {
+    cell.classList.toggle(
+      'long-cell',
+      cell.textContent.length > LONG_CELL_LENGTH,
+    );
+  }
 }
 
 function createFootnote(
@@ -85,7 +92,9 @@ function createFootnote(
     link.setAttribute('aria-label', `Back to reference ${number}`);
     lastParagraph.append(' ', link);
   }
-  return Object.assign(createElement('ol', '', item), { start: number });
+  const list = Object.assign(createElement('ol', '', item), { start: number });
+  list.style.setProperty('--digitCount', String(String(number).length));
+  return list;
 }
 
 function renderPlainText(source: string, isFirst: boolean): HTMLElement {

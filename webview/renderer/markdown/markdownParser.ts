@@ -10,6 +10,10 @@ import type { ParseEnvironment } from './ParseEnvironment';
 import { addStructureRules } from './structureRules';
 import { addTaskRules } from './taskRules';
 
+/** As on GitHub, these are text within a paragraph: unclosed, they would swallow what follows. */
+const RAW_TEXT_TAG_START =
+  /^<(?=\/?(?:iframe|noembed|noframes|noscript|plaintext|script|style|template|textarea|title|xmp)\b)/i;
+
 /** markdown-it's own rule resets `referenceBudget` from the source, which here lacks the definitions. */
 function parseInlineTokens({ tokens, md, env }: StateCore): void {
   for (const { type, content, children } of tokens) {
@@ -26,7 +30,10 @@ const parser = new MarkdownIt({ html: true, linkify: true })
   .use(addLinkRules)
   .use(addTaskRules)
   .use(addEmbedRules)
-  .use(alert, { deep: true })
+  .use(alert, {
+    deep: true,
+    titleRenderer: (tokens, index) => `<p>${tokens[index]?.markup}</p>`,
+  })
   .use(cjkFriendly)
   .use(footnotes)
   // Footnotes are numbered across blocks, in model/footnotes.ts.
@@ -40,6 +47,8 @@ function renderElement(token: Token | undefined, text = ''): string {
 }
 
 const { rules } = parser.renderer;
+rules.html_inline = (tokens, index) =>
+  tokens[index]?.content.replace(RAW_TEXT_TAG_START, '&lt;') ?? '';
 rules.embed = (tokens, index) => renderElement(tokens[index]);
 for (const type of ['front_matter', 'footnote_ref']) {
   rules[type] = (tokens, index) =>

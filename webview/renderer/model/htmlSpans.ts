@@ -4,8 +4,14 @@ import type { Boundary } from '../markdown/ParseEnvironment';
 /** An element around more text than this is ignored, so that its content still renders in parts. */
 const MAX_SPAN_LENGTH = 150_000;
 
-const CONTAINER_TAG =
-  /<(\/?)(a|article|aside|b|blockquote|center|del|details|div|dl|em|figure|h[1-6]|i|ol|s|section|small|span|strong|sub|summary|sup|table|ul)(?=[\s>])/gi;
+const BLOCK_TAG_NAMES =
+  'article|aside|blockquote|center|details|div|dl|figure|h[1-6]|ol|section|summary|table|ul';
+const INLINE_TAG_NAMES = 'a|b|del|em|i|s|small|span|strong|sub|sup';
+const BLOCK_TAG = new RegExp(`<(/?)(${BLOCK_TAG_NAMES})(?=[\\s>])`, 'gi');
+const ANY_TAG = new RegExp(
+  `<(/?)(${BLOCK_TAG_NAMES}|${INLINE_TAG_NAMES})(?=[\\s>])`,
+  'gi',
+);
 const COMMENT = /<!--[^]*?(?:-->|$)/g;
 const CODE_SPAN = /`[^`]*`/g;
 
@@ -27,8 +33,8 @@ export function joinHtmlSpans(
       joinedBoundaries.findLastIndex(({ line }) => line <= opener.line) + 1;
   }
 
-  function scanTags(html: string, boundary: Boundary): void {
-    for (const [, slash, name = ''] of html.matchAll(CONTAINER_TAG)) {
+  function scanTags(html: string, pattern: RegExp, boundary: Boundary): void {
+    for (const [, slash, name = ''] of html.matchAll(pattern)) {
       const openers = openersByTag.get(name.toLowerCase()) ?? [];
       openersByTag.set(name.toLowerCase(), openers);
       if (slash) {
@@ -49,9 +55,9 @@ export function joinHtmlSpans(
       boundaries[index + 1]?.tokenIndex,
     )) {
       if (type === 'html_block') {
-        scanTags(content.replace(COMMENT, ''), boundary);
+        scanTags(content.replace(COMMENT, ''), ANY_TAG, boundary);
       } else if (type === 'inline' && content.includes('<')) {
-        scanTags(content.replace(CODE_SPAN, ''), boundary);
+        scanTags(content.replace(CODE_SPAN, ''), BLOCK_TAG, boundary);
       }
     }
   });

@@ -38,6 +38,8 @@ pre code {
 }
 
 .code-block pre {
+  display: inline-block;
+  vertical-align: top;
   margin: 0;
   padding: 0;
   background: none;
@@ -118,6 +120,7 @@ blockquote blockquote blockquote blockquote blockquote blockquote blockquote {
   gap: 0.5em;
   margin-bottom: 0.125rem;
   color: var(--alertColor);
+  text-transform: capitalize;
   font-size: 0.875em;
   font-weight: 600;
 }

@@ -11,6 +11,10 @@ ol {
   padding-inline-start: max(2em, var(--digitCount, 2) * 1ch + 0.75em);
 }
 
+.footnote > ol {
+  padding-inline-start: calc(var(--digitCount) * 1ch + 0.6em);
+}
+
 li,
 li > p:last-of-type,
 .continued > :is(ul, ol) {

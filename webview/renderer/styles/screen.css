@@ -80,6 +80,11 @@ input:enabled::after {
   inset: -9px -12px -9px -20px;
 }
 
+/* A table with prose scrolls, rather than wrapping after every word. */
+.long-cell {
+  min-width: 9em;
+}
+
 .sort-button {
   padding: 0;
   border: 0;

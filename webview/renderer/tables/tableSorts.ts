@@ -63,13 +63,10 @@ function findMappedTable(
   const findTable = (line: number) =>
     newTables.find(table => table.firstLine < line && line <= table.lastLine);
 
-  // After a table with the same header is inserted above, the old header maps to that one.
-  const tableAtEnd = findTable(mapLine(oldTable.lastLine + 1) - 1);
-  return tableAtEnd &&
-    sliceTable(tableAtEnd.block.source, tableAtEnd) ===
-      sliceTable(oldTable.block.source, oldTable)
-    ? tableAtEnd
-    : findTable(mapLine(oldTable.firstLine + 1));
+  // A body row comes first, because a diff can confuse the delimiter rows of two tables.
+  const delimiterLine = oldTable.firstLine + 1;
+  const middleLine = Math.ceil((delimiterLine + 1 + oldTable.lastLine) / 2);
+  return findTable(mapLine(middleLine)) ?? findTable(mapLine(delimiterLine));
 }
 
 /** Keeps each sort on its table and column after an edit, and drops it if either is gone. */
