@@ -1,0 +1,7 @@
+const path = require('node:path');
+
+module.exports = {
+  dependencies: {
+    'birchmark-platform': { root: path.join(__dirname, 'modules/platform') },
+  },
+};
