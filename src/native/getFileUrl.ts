@@ -1,0 +1,3 @@
+export function getFileUrl(absolutePath: string): string {
+  return `file://${absolutePath.split('/').map(encodeURIComponent).join('/')}`;
+}
