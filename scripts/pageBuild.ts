@@ -1,5 +1,10 @@
 import { readFile } from 'node:fs/promises';
-import { context, type BuildContext, type Plugin } from 'esbuild';
+import {
+  build as buildOnce,
+  context,
+  type BuildContext,
+  type Plugin,
+} from 'esbuild';
 import { createLicensesDocument } from './licensesDocument';
 
 /** Relative to the project root. The native projects and the desktop app bundle this directory. */
@@ -16,6 +21,34 @@ const katexWoff2Only: Plugin = {
       ),
       loader: 'css',
     })),
+};
+
+const BROWSER_TARGETS = ['safari16.4', 'chrome110'];
+
+/** Imports "a.css?inline" as bundled text. A sandboxed page cannot read its linked style sheets. */
+const inlineCss: Plugin = {
+  name: 'inline-css',
+  setup: build =>
+    build.onLoad({ filter: /\.css$/ }, async ({ path, suffix }) => {
+      if (suffix !== '?inline') {
+        return undefined;
+      }
+      const { outputFiles, metafile } = await buildOnce({
+        entryPoints: [path],
+        bundle: true,
+        minify: true,
+        write: false,
+        metafile: true,
+        target: BROWSER_TARGETS,
+        loader: { '.woff2': 'dataurl' },
+        plugins: [katexWoff2Only],
+      });
+      return {
+        contents: outputFiles[0]?.text,
+        loader: 'text',
+        watchFiles: Object.keys(metafile.inputs),
+      };
+    }),
 };
 
 export async function createPageBuild(): Promise<BuildContext> {
@@ -36,7 +69,7 @@ export async function createPageBuild(): Promise<BuildContext> {
     minify: true,
     // ES modules do not load from file:// URLs.
     format: 'iife',
-    target: ['safari16.4', 'chrome110'],
+    target: BROWSER_TARGETS,
     // Font URLs fail CORS in a sandboxed iframe.
     loader: { '.html': 'copy', '.woff2': 'dataurl' },
     define: {
@@ -45,7 +78,7 @@ export async function createPageBuild(): Promise<BuildContext> {
         licenses: createLicensesDocument(),
       }),
     },
-    plugins: [katexWoff2Only],
+    plugins: [inlineCss, katexWoff2Only],
   });
 }
 
