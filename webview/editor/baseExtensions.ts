@@ -35,6 +35,7 @@ export const baseExtensions: Extension = [
   EditorView.lineWrapping,
   EditorView.contentAttributes.of({
     'aria-label': 'Markdown editor',
+    tabindex: '0',
     spellcheck: 'true',
     autocorrect: 'on',
     autocapitalize: 'sentences',

@@ -31,18 +31,21 @@ function parseReference(
   );
 }
 
+function matchDefinitionLabel({ next, text, pos }: Line): string | undefined {
+  return next === BRACKET
+    ? DEFINITION_LABEL.exec(text.slice(pos))?.[0]
+    : undefined;
+}
+
 function startDefinition(context: BlockContext, line: Line): false | null {
-  const label =
-    line.next === BRACKET && DEFINITION_LABEL.exec(line.text.slice(line.pos));
+  const label = matchDefinitionLabel(line);
   if (!label) {
     return false;
   }
   const from = context.lineStart + line.pos;
   context.startComposite('FootnoteDefinition', line.pos);
-  context.addElement(
-    context.elt('FootnoteLabel', from, from + label[0].length),
-  );
-  line.moveBase(line.skipSpace(line.pos + label[0].length));
+  context.addElement(context.elt('FootnoteLabel', from, from + label.length));
+  line.moveBase(line.skipSpace(line.pos + label.length));
   return null;
 }
 
@@ -61,7 +64,13 @@ export const footnoteSyntax: MarkdownConfig = {
     'FootnoteLabel',
     'FootnoteReference',
   ],
-  parseBlock: [{ name: 'FootnoteDefinition', parse: startDefinition }],
+  parseBlock: [
+    {
+      name: 'FootnoteDefinition',
+      parse: startDefinition,
+      endLeaf: (_context, line) => matchDefinitionLabel(line) !== undefined,
+    },
+  ],
   parseInline: [
     { name: 'FootnoteReference', before: 'Link', parse: parseReference },
   ],

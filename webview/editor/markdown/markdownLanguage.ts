@@ -1,7 +1,9 @@
 import { commonmarkLanguage } from '@codemirror/lang-markdown';
 import { Language, languageDataProp } from '@codemirror/language';
 import type { Extension } from '@codemirror/state';
-import { GFM, parser } from '@lezer/markdown';
+import { Autolink, parser, Strikethrough, TaskList } from '@lezer/markdown';
+import { tableSyntax } from '../table/tableSyntax';
+import { emptyMarkup } from './emptyMarkup';
 import { footnoteSyntax } from './footnoteSyntax';
 import { frontMatterSyntax } from './frontMatterSyntax';
 import { lookahead } from './lookahead';
@@ -16,8 +18,12 @@ const MAX_INLINE_LENGTH = 50_000;
 const languageData = commonmarkLanguage.data;
 
 export const markdownParser = parser.configure([
-  GFM,
+  Autolink,
+  Strikethrough,
+  TaskList,
+  tableSyntax,
   lookahead,
+  emptyMarkup,
   frontMatterSyntax,
   mathSyntax,
   wikiLinkSyntax,

@@ -1,4 +1,5 @@
-import type { BlockContext, Line, MarkdownConfig } from '@lezer/markdown';
+import type { MarkdownConfig } from '@lezer/markdown';
+import { addTextLine } from './addTextLine';
 
 const MAX_CONTAINER_DEPTH = 40;
 
@@ -21,17 +22,8 @@ export const containerDepthLimit: MarkdownConfig = {
     {
       name: 'ContainerDepthLimit',
       before: 'Blockquote',
-      parse(context: BlockContext, line: Line): boolean {
-        if (context.depth <= MAX_CONTAINER_DEPTH) {
-          return false;
-        }
-        const from = context.lineStart + line.pos;
-        context.nextLine();
-        context.addElement(
-          context.elt('Paragraph', from, context.prevLineEnd()),
-        );
-        return true;
-      },
+      parse: (context, line) =>
+        context.depth > MAX_CONTAINER_DEPTH && addTextLine(context, line),
     },
   ],
 };

@@ -1,7 +1,7 @@
 import type { InlineContext, MarkdownConfig } from '@lezer/markdown';
 
 // A word before any other character can start an autolink, and two spaces a hard break.
-const PLAIN_WORDS = /(?:[a-z\d,.'\u0080-\uFFFF]*(?: (?! )|$))+/iy;
+const PLAIN_WORDS = /(?:[\u0080-\uFFFF]|[a-zA-Z\d]{0,30}[,.]?(?: (?! )|$))+/y;
 
 /** Skips words that hold no syntax. Lezer would try each inline parser on each of their characters. */
 export const plainWords: MarkdownConfig = {

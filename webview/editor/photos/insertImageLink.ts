@@ -3,21 +3,36 @@ import type { EditorState, TransactionSpec } from '@codemirror/state';
 import { findEnclosingNode } from '../markdown/findEnclosingNode';
 
 const SINGLE_LINE_CONTEXTS = ['Table', 'ListItem', 'Blockquote'];
+const RAW_BLOCKS = ['FencedCode', 'CodeBlock', 'BlockMath', 'FrontMatter'];
 
-/** Links `target` after the selection: on its own line, unless a line break would end the enclosing block. */
+function planInsertion(
+  state: EditorState,
+  link: string,
+): { from: number; insert: string } {
+  const { to: caret } = state.selection.main;
+  const line = state.doc.lineAt(caret);
+  const rawBlock = findEnclosingNode(state, caret, RAW_BLOCKS);
+  if (!rawBlock && findEnclosingNode(state, caret, SINGLE_LINE_CONTEXTS)) {
+    return { from: caret, insert: link };
+  }
+  if (!rawBlock && caret === line.from) {
+    return {
+      from: caret,
+      insert: line.length > 0 ? `${link}\n\n` : `${link}\n`,
+    };
+  }
+  return { from: (rawBlock ?? line).to, insert: `\n\n${link}\n` };
+}
+
+/** Links `target` on a line of its own, unless a line break would end the block at the caret. */
 export function insertImageLink(
   state: EditorState,
   target: string,
 ): TransactionSpec {
-  const { to: offset } = state.selection.main;
-  const line = state.doc.lineAt(offset);
-  const link = `![](${target})`;
-  const insert = findEnclosingNode(state, offset, SINGLE_LINE_CONTEXTS)
-    ? link
-    : `${offset > line.from ? '\n\n' : ''}${link}${offset < line.to ? '\n\n' : '\n'}`;
+  const changes = planInsertion(state, `![](${target})`);
   return {
-    changes: { from: offset, insert },
-    selection: { anchor: offset + insert.length },
+    changes,
+    selection: { anchor: changes.from + changes.insert.length },
     annotations: isolateHistory.of('full'),
     scrollIntoView: true,
   };

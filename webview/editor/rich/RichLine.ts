@@ -1,5 +1,6 @@
 import type { Line, Range } from '@codemirror/state';
 import { Decoration } from '@codemirror/view';
+import type { SyntaxNode } from '@lezer/common';
 
 /** In rem. Deeper nesting would leave no room for text on a phone. */
 const MAX_INDENT = 10;
@@ -30,6 +31,17 @@ export class RichLine {
 
   addClass(className: string): void {
     this.className += ` ${className}`;
+  }
+
+  /** Adds `className`, and the same with "-first" or "-last" on the edge lines of `block`. */
+  addBlockClass(className: string, block: SyntaxNode): void {
+    this.addClass(className);
+    if (this.source.from <= block.from) {
+      this.addClass(`${className}-first`);
+    }
+    if (this.source.to >= block.to) {
+      this.addClass(`${className}-last`);
+    }
   }
 
   /** `width` is in rem. */

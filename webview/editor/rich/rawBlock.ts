@@ -10,15 +10,9 @@ export function addRawBlock(
   label: string,
 ): void {
   for (const line of builder.getLines(node)) {
-    line.addClass('cm-raw');
+    line.addBlockClass('cm-raw', node);
+    line.label = label;
     line.hasSpellcheck = false;
-    if (line.source.from <= node.from) {
-      line.addClass('cm-raw-first');
-      line.label = label;
-    }
-    if (line.source.to >= node.to) {
-      line.addClass('cm-raw-last');
-    }
   }
   for (const delimiter of DELIMITER_NODES.flatMap(name =>
     node.getChildren(name),

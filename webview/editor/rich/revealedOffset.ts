@@ -5,7 +5,8 @@ import {
   type EditorState,
   type Extension,
 } from '@codemirror/state';
-import { ViewPlugin } from '@codemirror/view';
+import { ViewPlugin, type EditorView } from '@codemirror/view';
+import { hasCurrentMatch } from '../find/findState';
 
 // Longer than the interval of a double tap, whose second tap must hit the same text.
 const REVEAL_DELAY_MS = 300;
@@ -36,25 +37,41 @@ const revealedOffsetField = StateField.define<number | null>({
   },
 });
 
+/** Compensates for the next change in the height of the visible lines above `offset`. */
+function keepLineInPosition(view: EditorView, offset: number): void {
+  const firstVisibleOffset = view.lineBlockAtHeight(
+    view.scrollDOM.scrollTop,
+  ).from;
+  const measureDistance = (): number =>
+    view.lineBlockAt(offset).top - view.lineBlockAt(firstVisibleOffset).top;
+  const oldDistance = measureDistance();
+  view.requestMeasure({
+    read: measureDistance,
+    write: distance => {
+      // Setting scrollTop stops momentum scrolling on iOS.
+      if (Math.abs(distance - oldDistance) >= 1) {
+        view.scrollDOM.scrollTop += distance - oldDistance;
+      }
+    },
+  });
+}
+
 const delayedReveal = ViewPlugin.define(view => {
   const listeners = new AbortController();
   let timer: number | undefined;
   let isPointerDown = false;
 
   function revealCaret(): void {
-    const { head, empty } = view.state.selection.main;
-    if (isPointerDown || (view.hasFocus && !empty)) {
+    const { state, hasFocus } = view;
+    const { head, empty } = state.selection.main;
+    if (isPointerDown || (hasFocus && !empty) || hasCurrentMatch(state)) {
       return;
     }
-    const oldTop = view.lineBlockAt(head).top + view.documentTop;
-    view.dispatch({ effects: revealEffect.of(view.hasFocus ? head : null) });
-    // Hiding the previous construct's markers can unwrap a line above the caret.
-    view.requestMeasure({
-      read: () => view.lineBlockAt(head).top + view.documentTop - oldTop,
-      write: shift => {
-        view.scrollDOM.scrollTop += shift;
-      },
-    });
+    if (hasFocus && head !== getRevealedOffset(state)) {
+      // Hiding the previous construct's markers can unwrap a line above the caret.
+      keepLineInPosition(view, head);
+    }
+    view.dispatch({ effects: revealEffect.of(hasFocus ? head : null) });
   }
 
   function scheduleReveal(): void {

@@ -5,14 +5,18 @@
 }
 
 .cm-rich .cm-line {
-  /* The line break goes with the first character, also during an IME composition. */
-  &.cm-gap:not(.cm-raw):has(> br) {
-    line-height: 0.625rem;
-    height: 0.625rem;
+  &.cm-heading + .cm-line {
+    --blockSpacing: 0.5rem;
+  }
+
+  /* The first typed character removes the <br>, also during an IME composition. */
+  &.cm-blockSpacing:not(.cm-raw):has(> br) {
+    height: var(--blockSpacing, 0.75rem);
+    line-height: var(--blockSpacing, 0.75rem);
   }
 
   &.cm-heading {
-    padding-top: 0.5rem;
+    padding-top: 0.3em;
     font-weight: 600;
     line-height: 1.3;
   }
@@ -25,7 +29,6 @@
     font-size: 1.75em;
     font-weight: 700;
     letter-spacing: -0.02em;
-    line-height: 1.25;
   }
 
   &.cm-heading2 {
@@ -39,11 +42,11 @@
 
   &.cm-heading5,
   &.cm-heading6 {
-    font-size: 0.875em;
+    color: var(--onSurfaceVariant);
   }
 
   &.cm-heading6 {
-    color: var(--onSurfaceVariant);
+    font-size: 0.875em;
   }
 
   &.cm-headingUnderline {

@@ -1,6 +1,6 @@
 .cm-rich .cm-line {
   &.cm-item {
-    padding-block: 0.0625rem;
+    padding-block: 0.125rem;
     text-indent: calc(-1 * var(--markerWidth));
 
     > * {
@@ -33,7 +33,7 @@
   box-sizing: border-box;
   width: 0.375rem;
   height: 0.375rem;
-  margin-inline-start: 0.4375rem;
+  margin-inline-start: 0.875rem;
   border: 1px solid;
   border-radius: 50%;
   background: currentColor;

@@ -22,7 +22,22 @@
 .cm-alert {
   --alertTitleIcon: var(--alertIcon);
 
+  background: var(--surfaceContainerLow);
   color: var(--onSurface);
+
+  &::before {
+    background-color: inherit;
+  }
+}
+
+.cm-rich .cm-line.cm-alert-first {
+  padding-top: 0.625rem;
+  border-start-end-radius: var(--blockRadius);
+}
+
+.cm-rich .cm-line.cm-alert-last {
+  padding-bottom: 0.625rem;
+  border-end-end-radius: var(--blockRadius);
 }
 
 .cm-alert-note {
@@ -48,6 +63,7 @@
 
 .cm-alertTitle {
   color: var(--quoteColor);
+  font-size: 0.875em;
   font-weight: 600;
   text-transform: capitalize;
 

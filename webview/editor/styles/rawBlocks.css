@@ -4,8 +4,8 @@
     background: var(--surfaceContainerLow);
     color: var(--onSurface);
     font-family: var(--codeFont);
-    font-size: 0.875rem;
-    line-height: 1.65;
+    font-size: 0.8125rem;
+    line-height: 1.75;
   }
 
   &.cm-raw-first {
@@ -61,6 +61,12 @@
   white-space: normal;
   vertical-align: top;
   cursor: default;
+
+  /* Takes back the room that a one-line block keeps for its label. */
+  .cm-raw-first > & {
+    width: calc(100% + 4.125rem);
+    margin-inline-end: -4.125rem;
+  }
 
   &:has(.notice) {
     padding: 0;

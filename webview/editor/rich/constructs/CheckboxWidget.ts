@@ -17,8 +17,11 @@ function toggleTask(view: EditorView, lineOffset: number): void {
 }
 
 export class CheckboxWidget extends WidgetType {
-  constructor(readonly isChecked: boolean) {
+  readonly isChecked: boolean;
+
+  constructor(taskMarker: string) {
     super();
+    this.isChecked = taskMarker !== '[ ]';
   }
 
   override eq(other: CheckboxWidget): boolean {

@@ -28,7 +28,7 @@ export function decorateBlankLines(builder: DecorationBuilder): void {
     const { doc } = builder.state;
     const { number } = line.source;
     if (line.content === '' && !hasText(doc, number) && isGap(doc, number)) {
-      line.addClass('cm-gap');
+      line.addClass('cm-blockSpacing');
     }
   }
 }

@@ -1,11 +1,18 @@
 import { Decoration } from '@codemirror/view';
+import { findEnclosingNode } from '../../markdown/findEnclosingNode';
 import { unescapeText } from '../../markdown/unescapeText';
 import type { NodeDecorators } from '../DecorationBuilder';
 import { TextWidget } from '../TextWidget';
 
 export const escape: NodeDecorators = {
   Escape(node, builder) {
-    builder.addSyntax({ from: node.from, to: node.from + 1 }, node);
+    // The table grid hides this backslash itself, also at the caret.
+    if (
+      builder.getText(node) !== '\\|' ||
+      !findEnclosingNode(builder.state, node.from, ['Table'])
+    ) {
+      builder.addSyntax({ from: node.from, to: node.from + 1 }, node);
+    }
   },
   HardBreak({ from, to }, builder) {
     const marker = { from, to: to - 1 };

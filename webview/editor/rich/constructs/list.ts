@@ -12,8 +12,7 @@ import { CheckboxWidget } from './CheckboxWidget';
 
 const TAB_SIZE = 4;
 // In rem.
-const LIST_INDENT = 1.5;
-const TASK_INDENT = 2;
+const LIST_INDENT = 2;
 const DIGIT_WIDTH = 0.65;
 const BULLET_STYLES = ['disc', 'circle', 'square'];
 
@@ -40,33 +39,35 @@ function readMarker(
   listMark: SyntaxNode,
   builder: DecorationBuilder,
 ): ItemMarker {
-  const taskMarker = listMark.nextSibling?.firstChild;
   const { to } = listMark;
+  if (item.parent?.name === 'OrderedList') {
+    const lastMark = item.parent.lastChild?.firstChild ?? listMark;
+    const extraDigitCount = Math.max(
+      0,
+      lastMark.to - lastMark.from - '10.'.length,
+    );
+    return {
+      widget: new TextWidget(
+        'cm-listMarker cm-listNumber',
+        builder.getText(listMark),
+      ),
+      width: LIST_INDENT + extraDigitCount * DIGIT_WIDTH,
+      to,
+    };
+  }
+  const taskMarker = listMark.nextSibling?.firstChild;
   if (
     taskMarker?.name === 'TaskMarker' &&
     taskMarker.to <= builder.state.doc.lineAt(to).to
   ) {
-    const isChecked = builder.getText(taskMarker) !== '[ ]';
     return {
-      widget: new CheckboxWidget(isChecked),
-      width: TASK_INDENT,
+      widget: new CheckboxWidget(builder.getText(taskMarker)),
+      width: LIST_INDENT,
       to: taskMarker.to,
     };
   }
-  if (item.parent?.name === 'BulletList') {
-    const className = `cm-listMarker cm-bullet cm-bullet-${getBulletStyle(item)}`;
-    return { widget: new TextWidget(className, ''), width: LIST_INDENT, to };
-  }
-  const lastMark = item.parent?.lastChild?.firstChild ?? listMark;
-  return {
-    widget: new TextWidget(
-      'cm-listMarker cm-listNumber',
-      builder.getText(listMark),
-    ),
-    width:
-      LIST_INDENT + (lastMark.to - lastMark.from - '1.'.length) * DIGIT_WIDTH,
-    to,
-  };
+  const className = `cm-listMarker cm-bullet cm-bullet-${getBulletStyle(item)}`;
+  return { widget: new TextWidget(className, ''), width: LIST_INDENT, to };
 }
 
 function getColumn(builder: DecorationBuilder, offset: number): number {

@@ -24,9 +24,11 @@ export const quote: NodeDecorators = {
       const length = QUOTE_PREFIX.exec(line.content)?.[0].length ?? 0;
       const { contentFrom: from } = line;
       const isRevealed = builder.isRevealed({ from, to: from + length - 1 });
-      line.addClass(
-        alertType ? `cm-quote cm-alert cm-alert-${alertType}` : 'cm-quote',
-      );
+      line.addClass('cm-quote');
+      if (alertType) {
+        line.addBlockClass('cm-alert', node);
+        line.addClass(`cm-alert-${alertType}`);
+      }
       line.addQuoteRule();
       line.addIndent(QUOTE_INDENT);
       line.consumePrefix(length, isRevealed ? visibleSyntax : hiddenSyntax);
