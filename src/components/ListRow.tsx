@@ -14,7 +14,7 @@ import AppText from './AppText';
 import Touchable, { type TouchableProps } from './Touchable';
 
 interface ListRowProps extends TouchableProps {
-  title: string;
+  title: ReactNode;
   titleVariant?: TextVariant;
   titleLineCount?: number;
   subtitle?: string;
@@ -46,9 +46,7 @@ export default function ListRow({
   return (
     <Touchable
       {...touchableProps}
-      // The first is read on Android and iOS. The DOM allows only the second on a button.
-      accessibilityState={{ selected: isSelected }}
-      aria-current={isSelected || undefined}
+      isCurrent={isSelected}
       style={[styles.row, isSelected && styles.selected, style]}
     >
       {icon ? <AppIcon icon={icon} color={color} size={20} /> : leading}

@@ -4,6 +4,7 @@ import { useAppSelector } from '../store/hooks';
 import { SIDEBAR_WIDTH, space } from '../theme/tokens';
 import { useIsWideLayout } from '../theme/useIsWideLayout';
 import LibraryPane from './library/LibraryPane';
+import SearchSidebar from './search/SearchSidebar';
 
 interface SidebarLayoutProps {
   children: ReactNode;
@@ -16,11 +17,12 @@ export default function SidebarLayout({
   const isWideLayout = useIsWideLayout();
   const hasSidebar =
     useAppSelector(state => state.view.isSidebarVisible) && isWideLayout;
+  const isSearchOpen = useAppSelector(state => state.search.isOpen);
   return (
     <View style={styles.row}>
       {hasSidebar && (
         <View style={styles.sidebar}>
-          <LibraryPane />
+          {isSearchOpen ? <SearchSidebar /> : <LibraryPane />}
         </View>
       )}
       <View

@@ -20,14 +20,21 @@ export interface TouchableProps extends Omit<
   style?: StyleProp<ViewStyle>;
   /** Reshapes the hover and pressed layer of a control that is drawn smaller than its touch target. */
   stateLayerStyle?: StyleProp<ViewStyle>;
+  /** Tells assistive technology that this is the open item of a list. */
+  isCurrent?: boolean;
   children?: ReactNode;
 }
+
+// The DOM does not allow `aria-selected` on a button, and Android and iOS have no `aria-current`.
+const currentItemProps =
+  Platform.OS === 'web' ? { 'aria-current': true } : { 'aria-selected': true };
 
 /** The base of every control: a `Pressable` with pressed, hover, focus and disabled states. */
 export default function Touchable({
   role = 'button',
   style,
   stateLayerStyle,
+  isCurrent = false,
   children,
   onHoverIn,
   onHoverOut,
@@ -40,6 +47,7 @@ export default function Touchable({
   return (
     <Pressable
       {...pressableProps}
+      {...(isCurrent && currentItemProps)}
       role={role}
       android_ripple={{ color: palette.pressedLayer, foreground: true }}
       onHoverIn={event => {

@@ -3,7 +3,7 @@ import { FileError } from '../services/FileError';
 import type {
   DirectoryEntry,
   EntryLocation,
-  FolderStore,
+  EntryOperations,
 } from '../services/FolderStore';
 import { joinUri, splitUri } from '../utils/uri';
 import type { FileNode, Folder } from './model';
@@ -29,8 +29,8 @@ export interface FileAccess {
 }
 
 export function createFileAccess(
-  store: FolderStore,
-  getFolders: () => Folder[],
+  store: EntryOperations,
+  getFolders: () => Pick<Folder, 'id' | 'accessGrant'>[],
 ): FileAccess {
   function getLocation(uri: string): EntryLocation {
     const { folderId, path } = splitUri(uri);

@@ -1,6 +1,6 @@
 import { getFileErrorCode } from '../services/FileError';
 import type { AsyncAppThunk } from '../store/types';
-import { isVisibleEntry } from './entryNames';
+import { compareNames, isVisibleEntry } from './entryNames';
 import {
   directoryListed,
   expansionChanged,
@@ -8,11 +8,6 @@ import {
 } from './librarySlice';
 import type { DirectoryListing } from './model';
 import { selectFolders } from './selectors';
-
-const naturalOrder = new Intl.Collator(undefined, {
-  numeric: true,
-  sensitivity: 'base',
-});
 
 let lastRequestNumber = 0;
 
@@ -29,7 +24,7 @@ export function refreshDirectory(uri: string): AsyncAppThunk {
       const nodes = await files.listDirectory(uri);
       listing.nodes = nodes
         .filter(isVisibleEntry)
-        .sort((first, second) => naturalOrder.compare(first.name, second.name));
+        .sort((first, second) => compareNames(first.name, second.name));
     } catch (error) {
       listing.errorCode = getFileErrorCode(error);
     }

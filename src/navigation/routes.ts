@@ -8,6 +8,7 @@ import type { Snapshot } from '../history/model';
 
 export type AppRoutes = {
   Library: undefined;
+  GlobalSearch: undefined;
   /** Shows the store's active document, whose URI can change while it is open. */
   Document: undefined;
   VersionHistory: undefined;

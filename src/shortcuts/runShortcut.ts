@@ -1,6 +1,7 @@
 import { saveActiveDocument } from '../document/saveDocument';
 import { selectIsDocumentReady } from '../document/selectors';
 import { selectAccessibleFolders } from '../library/selectors';
+import { openSearch } from '../search/openSearch';
 import { modalOpened } from '../store/modalSlice';
 import type { AppThunk } from '../store/types';
 import { getParentUri } from '../utils/uri';
@@ -23,6 +24,9 @@ export function runShortcut(name: ShortcutName): AppThunk {
           directoryUri: activeUri ? getParentUri(activeUri) : undefined,
         }),
       );
+    }
+    if (name === 'searchAllFolders') {
+      void dispatch(openSearch());
     }
     if (!selectIsDocumentReady(state)) {
       return;

@@ -12,6 +12,7 @@ import { startSnapshotRecording } from '../history/recordSnapshots';
 import { createFileAccess } from '../library/fileAccess';
 import { FileQueue } from '../library/fileQueue';
 import { FileIndex } from '../links/fileIndex';
+import { startSearchUpdates } from '../search/searchUpdates';
 import type { AppServices } from '../services/AppServices';
 import { applyTheme, startThemeUpdates } from '../settings/applyTheme';
 import { JsonStorage } from '../storage/jsonStorage';
@@ -67,6 +68,7 @@ export async function createAppStore(services: AppServices): Promise<AppStore> {
   if (services.desktop) {
     startLiveReload(startListening, services.desktop);
   }
+  startSearchUpdates(startListening);
 
   const store: AppStore = configureStore({
     reducer: rootReducer,

@@ -4,6 +4,7 @@ import { editorSlice } from '../editor/editorSlice';
 import { overwriteNoticeSlice } from '../history/overwriteNoticeSlice';
 import { librarySlice } from '../library/librarySlice';
 import { recentFilesSlice } from '../library/recentFilesSlice';
+import { searchSlice } from '../search/searchSlice';
 import { settingsSlice } from '../settings/settingsSlice';
 import { viewSlice } from '../view/viewSlice';
 import { modalSlice } from './modalSlice';
@@ -16,6 +17,7 @@ export const rootReducer = combineSlices(
   modalSlice,
   overwriteNoticeSlice,
   recentFilesSlice,
+  searchSlice,
   settingsSlice,
   snackbarSlice,
   viewSlice,

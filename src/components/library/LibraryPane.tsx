@@ -1,6 +1,7 @@
 import ArrowDownUp from 'lucide-react-native/icons/arrow-down-up';
 import FolderPlus from 'lucide-react-native/icons/folder-plus';
 import Plus from 'lucide-react-native/icons/plus';
+import Search from 'lucide-react-native/icons/search';
 import Settings from 'lucide-react-native/icons/settings';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -12,6 +13,7 @@ import {
   selectFolders,
 } from '../../library/selectors';
 import { useAppNavigation } from '../../navigation/routes';
+import { openSearch } from '../../search/openSearch';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { modalOpened } from '../../store/modalSlice';
 import { space } from '../../theme/tokens';
@@ -21,6 +23,7 @@ import EmptyState from '../EmptyState';
 import IconButton from '../IconButton';
 import MenuButton from '../modal/MenuButton';
 import ScreenHeader from '../ScreenHeader';
+import SearchPill from '../search/SearchPill';
 import SectionLabel from '../SectionLabel';
 import FolderTree from './FolderTree';
 import RecentFiles from './RecentFiles';
@@ -43,7 +46,13 @@ export default function LibraryPane(): ReactElement {
   return (
     <View style={styles.pane}>
       <ScreenHeader title="Birchmark">
-        {!isEmpty && (
+        {isEmpty ? (
+          <IconButton
+            icon={Search}
+            label="Search all folders"
+            onPress={() => void dispatch(openSearch())}
+          />
+        ) : (
           <MenuButton
             icon={ArrowDownUp}
             label="Sort"
@@ -72,6 +81,7 @@ export default function LibraryPane(): ReactElement {
         <FolderTree
           header={
             <>
+              <SearchPill />
               <UnsavedFiles />
               <RecentFiles />
               <SectionLabel text="Folders" />
