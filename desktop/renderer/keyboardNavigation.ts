@@ -53,6 +53,18 @@ function handleArrowKey(
   return nextControl !== undefined;
 }
 
+/** Chromium does this for Shift+F10 except on macOS, whose keyboards have no menu key either. */
+function openContextMenu(control: HTMLElement): void {
+  const { left, bottom } = control.getBoundingClientRect();
+  control.dispatchEvent(
+    new MouseEvent('contextmenu', {
+      bubbles: true,
+      clientX: left,
+      clientY: bottom,
+    }),
+  );
+}
+
 function handleKeyDown(event: KeyboardEvent): void {
   const control = findControl(event.target);
   if (!control || event.ctrlKey || event.metaKey || event.altKey) {
@@ -64,6 +76,9 @@ function handleKeyDown(event: KeyboardEvent): void {
   } else if (event.key === ' ' && control.role !== 'button') {
     event.preventDefault();
     control.click();
+  } else if (event.key === 'F10' && event.shiftKey) {
+    event.preventDefault();
+    openContextMenu(control);
   }
 }
 
