@@ -1,8 +1,14 @@
-import type { EditorState, Text } from '@codemirror/state';
+import type { EditorSelection, EditorState, Text } from '@codemirror/state';
 import type { TextChange } from '../../../src/text/textChange';
 import type { EditedCell } from './cellRepair';
 import { findTable, getRowPrefix, listRows, type Table } from './tableModel';
-import { getEditableEnd, getLinePrefix, isBlankLine } from './tableRow';
+import {
+  getCellAt,
+  getEditableEnd,
+  getLinePrefix,
+  isBlankLine,
+  type Cell,
+} from './tableRow';
 
 /** A change that lies inside `cell`, or outside every table if `cell` is absent. */
 export interface SafeChange extends TextChange {
@@ -21,21 +27,31 @@ function isInsideEscapedPipe(doc: Text, offset: number): boolean {
   return doc.sliceString(offset - 1, offset + 1) === '\\|';
 }
 
+function listAffectedCells(
+  { main }: EditorSelection,
+  table: Table,
+  { from, to }: TextChange,
+): Cell[] {
+  const cells = listRows(table, from, to).flatMap(row =>
+    row.cells.slice(
+      row.cells.indexOf(getCellAt(row, from)),
+      row.cells.indexOf(getCellAt(row, to)) + 1,
+    ),
+  );
+  // A deletion by word or by line reaches from the caret to its cell's edge at most.
+  const caretCell = cells.find(
+    cell => main.empty && cell.from <= main.head && main.head <= cell.to,
+  );
+  return caretCell ? [caretCell] : cells;
+}
+
 /** Returns the part of `change` that lies in each cell's text. The first cell takes the inserted text. */
 function splitByCell(
   { doc, selection }: EditorState,
   table: Table,
   change: TextChange,
 ): SafeChange[] {
-  const rows = listRows(table, change.from, change.to);
-  const cells = rows.flatMap(row =>
-    row.cells.filter(
-      (cell, index) =>
-        (index === 0 || cell.from <= change.to) &&
-        (index === row.cells.length - 1 || cell.to >= change.from),
-    ),
-  );
-  return cells.map((cell, index) => {
+  return listAffectedCells(selection, table, change).map((cell, index) => {
     const end = getEditableEnd(cell, selection.main.head);
     let from = clampOffset(change.from, cell.textFrom, end);
     let to = clampOffset(change.to, cell.textFrom, end);
