@@ -3,7 +3,7 @@ import { Decoration, EditorView } from '@codemirror/view';
 import { findCell } from './tableModel';
 
 /** The row draws the outline, so that no text node is replaced under a finger or an IME. */
-export const activeCell: Extension = EditorView.decorations.compute(
+const cellOutline = EditorView.decorations.compute(
   ['doc', 'selection'],
   state => {
     const location = findCell(state);
@@ -19,3 +19,21 @@ export const activeCell: Extension = EditorView.decorations.compute(
     );
   },
 );
+
+/** Scrolls a wide table sideways to the whole cell. CodeMirror then scrolls to the caret as usual. */
+const cellScrolling = EditorView.scrollHandler.of((view, { head }) => {
+  const cell = view
+    .domAtPos(head, -1)
+    .node.parentElement?.closest('.cm-tableCell');
+  const frame = cell?.closest('.cm-table');
+  if (cell && frame && cell.clientWidth <= frame.clientWidth) {
+    const { left, right } = cell.getBoundingClientRect();
+    const frameLeft = frame.getBoundingClientRect().left + frame.clientLeft;
+    frame.scrollLeft +=
+      Math.min(left - frameLeft, 0) +
+      Math.max(right - frameLeft - frame.clientWidth, 0);
+  }
+  return false;
+});
+
+export const activeCell: Extension = [cellOutline, cellScrolling];
