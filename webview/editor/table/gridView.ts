@@ -15,7 +15,8 @@ import {
   type ColumnWidth,
 } from './columnWidths';
 import { decorateRow, hideDelimiterRow, markCells } from './rowDecorations';
-import { listRows, readTable } from './tableModel';
+import { listRows, readTable, type Table } from './tableModel';
+import type { Row } from './tableRow';
 import { wrapTable } from './tableWrappers';
 
 function listVisibleTableNodes({ state, viewport }: EditorView): SyntaxNode[] {
@@ -30,6 +31,21 @@ function listVisibleTableNodes({ state, viewport }: EditorView): SyntaxNode[] {
     },
   });
   return nodes;
+}
+
+/** CodeMirror keeps the caret's line in the DOM when it is outside the viewport. */
+function listRenderedRows(
+  { state, viewport }: EditorView,
+  table: Table,
+): Row[] {
+  const { head } = state.selection.main;
+  const isAbove = head >= table.from && head < viewport.from;
+  const isBelow = head <= table.to && head > viewport.to;
+  return [
+    ...(isAbove ? listRows(table, head, head) : []),
+    ...listRows(table, viewport.from, viewport.to),
+    ...(isBelow ? listRows(table, head, head) : []),
+  ];
 }
 
 function isBulkEdit(transaction: Transaction): boolean {
@@ -84,7 +100,7 @@ class GridView {
     const cellMarks: Range<Decoration>[] = [];
     const decorations = tables.map(hideDelimiterRow);
     for (const table of tables) {
-      const rows = listRows(table, view.viewport.from, view.viewport.to);
+      const rows = listRenderedRows(view, table);
       const knownWidths = this.columnWidths.get(table.from);
       const widths = knownWidths
         ? measureColumns(rows, knownWidths)

@@ -6,6 +6,7 @@ import { editRules } from './editRules';
 import { exitButton } from './exitButton';
 import { gridView } from './gridView';
 import { inputPreparation } from './inputPreparation';
+import { scrollRestoration } from './scrollRestoration';
 import { tableKeymap } from './tableKeymap';
 import './table.css';
 
@@ -13,6 +14,7 @@ import './table.css';
 export const tableGrid: Extension = [
   gridView,
   activeCell,
+  scrollRestoration,
   exitButton,
   tableKeymap,
   inputPreparation,

@@ -61,9 +61,13 @@ export function findBlockNode(
   position: number,
   nodeName: string,
 ): SyntaxNode | null {
-  const lineEnd = state.doc.lineAt(position).to;
-  const tree = ensureSyntaxTree(state, lineEnd) ?? syntaxTree(state);
-  let node: SyntaxNode | null = tree.resolve(lineEnd, -1);
+  const line = state.doc.lineAt(position);
+  // Far into a large file, only a likely row is worth waiting for the parser.
+  const ensuredTree = line.text.includes('|')
+    ? ensureSyntaxTree(state, line.to)
+    : null;
+  const tree = ensuredTree ?? syntaxTree(state);
+  let node: SyntaxNode | null = tree.resolve(line.to, -1);
   while (node && node.name !== nodeName) {
     node = node.parent;
   }
