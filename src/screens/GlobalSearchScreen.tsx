@@ -1,6 +1,4 @@
-import { useIsFocused } from '@react-navigation/native';
 import { useEffect, type ReactElement } from 'react';
-import { Platform } from 'react-native';
 import Screen from '../components/Screen';
 import SearchPane from '../components/search/SearchPane';
 import type { ScreenProps } from '../navigation/routes';
@@ -11,8 +9,6 @@ export default function GlobalSearchScreen({
   navigation,
 }: ScreenProps<'GlobalSearch'>): ReactElement {
   const dispatch = useAppDispatch();
-  // In the DOM a covered screen has no layout, so its list would lose the scroll position.
-  const hasLayout = useIsFocused() || Platform.OS !== 'web';
 
   // iOS's back swipe removes the route without going through the store.
   useEffect(
@@ -23,5 +19,9 @@ export default function GlobalSearchScreen({
     [navigation, dispatch],
   );
 
-  return <Screen>{hasLayout && <SearchPane />}</Screen>;
+  return (
+    <Screen>
+      <SearchPane />
+    </Screen>
+  );
 }
