@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 export const PAPERS = ['A4', 'B5', 'Letter'] as const;
 export const MARGIN_SIDES = ['top', 'right', 'bottom', 'left'] as const;
+export const EXPORT_STEPS = ['render', 'convert', 'stamp'] as const;
 /** In millimeters. */
 export const MARGIN_RANGE = { min: 0, max: 50 };
 /** In points. */
@@ -33,6 +34,7 @@ export const exportOptionsSchema = z.object({
 
 export type ExportOptions = z.infer<typeof exportOptionsSchema>;
 export type MarginSide = (typeof MARGIN_SIDES)[number];
+export type ExportStep = (typeof EXPORT_STEPS)[number];
 /** Where a finished PDF goes. */
 export type PdfDestination = 'share' | 'print';
 

@@ -11,7 +11,7 @@ const paperSizes = {
 };
 
 /** In millimeters. The smallest bottom margin that keeps a page number clear of the text. */
-export const MIN_FOOTER_HEIGHT = 10;
+const MIN_FOOTER_HEIGHT = 10;
 /** In points. */
 export const PAGE_NUMBER_FONT_SIZE = 9;
 

@@ -37,6 +37,7 @@ thead,
 }
 
 tr,
+.first-footnote,
 img,
 .math-display,
 .diagram,
