@@ -6,6 +6,7 @@ import DocumentMenu from './document/DocumentMenu';
 import HeadingsSheet from './document/HeadingsSheet';
 import MissingNoteDialog from './document/MissingNoteDialog';
 import UnsavedChangesDialog from './document/UnsavedChangesDialog';
+import ExportSheet from './export/ExportSheet';
 import ClearHistoryDialog from './history/ClearHistoryDialog';
 import CreateEntryDialog from './library/CreateEntryDialog';
 import DeleteEntryDialog from './library/DeleteEntryDialog';
@@ -36,6 +37,8 @@ export default function ModalHost(): ReactElement | null {
       return <DocumentMenu {...request} />;
     case 'headings':
       return <HeadingsSheet />;
+    case 'export':
+      return <ExportSheet {...request} />;
     case 'clearHistory':
       return <ClearHistoryDialog />;
     case 'unsavedChanges':

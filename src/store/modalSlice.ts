@@ -1,4 +1,5 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import type { PdfDestination } from '../export/model';
 import type { EntryKind, EntryReference, Folder } from '../library/model';
 import type { FileErrorCode } from '../services/FileError';
 
@@ -20,6 +21,7 @@ export type ModalRequest =
   | { type: 'documentMenu'; uri: string; anchor: Anchor }
   | { type: 'unsavedChanges'; uri: string }
   | { type: 'headings' }
+  | { type: 'export'; destination: PdfDestination; failureReason?: string }
   | { type: 'clearHistory' }
   | { type: 'missingNote'; uri: string }
   | { type: 'discardEdits'; uri: string }

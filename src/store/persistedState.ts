@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { documentSlice } from '../document/documentSlice';
+import { DEFAULT_EXPORT_OPTIONS, exportOptionsSchema } from '../export/model';
 import { librarySlice } from '../library/librarySlice';
 import { folderSchema, removedFolderSchema } from '../library/model';
 import { recentFileSchema } from '../library/recentFilesSlice';
@@ -9,6 +10,7 @@ import type { RootState, StartListening, StoreContext } from './types';
 
 const selectorsByKey: Record<string, (state: RootState) => unknown> = {
   settings: state => state.settings,
+  exportOptions: state => state.exportOptions,
   folders: state => state.library.folders,
   removedFolders: state => state.library.removedFolders,
   expandedDirectories: state => state.library.expandedUris,
@@ -32,6 +34,9 @@ export async function readPersistedState({
   return {
     // Only the desktop can turn autosave off.
     settings: { ...settings, autosave: settings.autosave || !desktop },
+    exportOptions:
+      (await storage.readValue('exportOptions', exportOptionsSchema)) ??
+      DEFAULT_EXPORT_OPTIONS,
     library: {
       ...librarySlice.getInitialState(),
       folders: await readList('folders', folderSchema),

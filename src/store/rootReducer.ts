@@ -1,6 +1,7 @@
 import { combineSlices } from '@reduxjs/toolkit';
 import { documentSlice } from '../document/documentSlice';
 import { editorSlice } from '../editor/editorSlice';
+import { exportOptionsSlice } from '../export/exportOptionsSlice';
 import { overwriteNoticeSlice } from '../history/overwriteNoticeSlice';
 import { librarySlice } from '../library/librarySlice';
 import { recentFilesSlice } from '../library/recentFilesSlice';
@@ -13,6 +14,7 @@ import { snackbarSlice } from './snackbarSlice';
 export const rootReducer = combineSlices(
   documentSlice,
   editorSlice,
+  exportOptionsSlice,
   librarySlice,
   modalSlice,
   overwriteNoticeSlice,

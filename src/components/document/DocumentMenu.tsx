@@ -1,4 +1,6 @@
 import FileDiff from 'lucide-react-native/icons/file-diff';
+import FileOutput from 'lucide-react-native/icons/file-output';
+import Printer from 'lucide-react-native/icons/printer';
 import RotateCcwClock from 'lucide-react-native/icons/rotate-ccw-clock';
 import Settings from 'lucide-react-native/icons/settings';
 import TextCursorInput from 'lucide-react-native/icons/text-cursor-input';
@@ -32,11 +34,25 @@ export default function DocumentMenu({
 
   const items: MenuItem[] = [];
   if (isReady) {
-    items.push({
-      label: 'Version history',
-      icon: RotateCcwClock,
-      onSelect: () => navigation.navigate('VersionHistory'),
-    });
+    items.push(
+      {
+        label: 'Export PDF',
+        icon: FileOutput,
+        onSelect: () =>
+          dispatch(modalOpened({ type: 'export', destination: 'share' })),
+      },
+      {
+        label: 'Print',
+        icon: Printer,
+        onSelect: () =>
+          dispatch(modalOpened({ type: 'export', destination: 'print' })),
+      },
+      {
+        label: 'Version history',
+        icon: RotateCcwClock,
+        onSelect: () => navigation.navigate('VersionHistory'),
+      },
+    );
   }
   if (isReady && getOriginalStem(name) !== null) {
     items.push({
