@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import type { Palette } from '../../theme/palette';
@@ -32,10 +32,13 @@ export default function SplitDivider({
   onMove,
 }: SplitDividerProps): ReactElement {
   const styles = useStyles(buildStyles);
+  const [isDragging, setIsDragging] = useState(false);
   const dragGesture = usePanGesture({
     disableReanimated: true,
     minDistance: 0,
     activeCursor: isSideBySide ? 'col-resize' : 'row-resize',
+    onBegin: () => setIsDragging(true),
+    onFinalize: () => setIsDragging(false),
     onUpdate: ({ changeX, changeY }) =>
       onMove(isSideBySide ? changeX : changeY),
   });
@@ -45,6 +48,9 @@ export default function SplitDivider({
   }
 
   return (
+<>
+{/* On the desktop, an iframe under the pointer would take the rest of the drag. */}
+{isDragging && <View style={styles.pageShield} />}
     <GestureDetector gesture={dragGesture}>
       <View
         accessible
@@ -66,12 +72,13 @@ export default function SplitDivider({
       >
         <View style={[styles.handle, isSideBySide && styles.verticalHandle]} />
       </View>
-    </GestureDetector>
+    </GestureDetector></>
   );
 }
 
 const buildStyles = (palette: Palette) =>
   StyleSheet.create({
+    pageShield: { ...StyleSheet.absoluteFill, zIndex: 1 },
     target: {
       zIndex: 1,
       alignSelf: 'center',

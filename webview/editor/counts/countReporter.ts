@@ -9,7 +9,8 @@ import {
 } from './documentTotals';
 
 // Keeps counting, and the footer's render, out of each keystroke and out of the first paint.
-const REPORT_INTERVAL_MS = 150;
+const TYPING_INTERVAL_MS = 400;
+const REPORT_DELAY_MS = 100;
 
 export function createCountReporter(
   reportCounts: (counts: TextCounts) => void,
@@ -19,7 +20,7 @@ export function createCountReporter(
     let uncountedChanges: ChangeDesc = view.state.changes();
     let timer: number | undefined = window.setTimeout(
       countAndReport,
-      REPORT_INTERVAL_MS,
+      REPORT_DELAY_MS,
     );
 
     function countAndReport(): void {
@@ -41,7 +42,7 @@ export function createCountReporter(
       update({ docChanged, selectionSet, changes }) {
         if (docChanged || selectionSet) {
           uncountedChanges = uncountedChanges.composeDesc(changes);
-          timer ??= window.setTimeout(countAndReport, REPORT_INTERVAL_MS);
+          timer ??= window.setTimeout(countAndReport, docChanged ? TYPING_INTERVAL_MS : REPORT_DELAY_MS);
         }
       },
       destroy: () => window.clearTimeout(timer),
