@@ -56,7 +56,7 @@ function createEditReporter(
   });
 }
 
-/** Changes only the lines that differ, so that CodeMirror keeps the reading position and the caret. */
+/** Changes only the lines that differ, so that CodeMirror keeps the caret and reuses its syntax tree. */
 function replaceText(view: EditorView, text: string): void {
   const oldText = view.state.doc.toString();
   const isEndVisible =

@@ -3,10 +3,12 @@ import {
   EditorSelection,
   type Extension,
   type SelectionRange,
+  type Text,
 } from '@codemirror/state';
-import { EditorView, ViewPlugin, type ViewUpdate } from '@codemirror/view';
+import { EditorView, ViewPlugin } from '@codemirror/view';
 import type { PageHostApi } from '../../src/bridge/pageApi';
 import { clampNumber } from '../../src/utils/clampNumber';
+import { createLineMapper } from '../renderer/model/lineMapping';
 import { getDocumentId, isReload } from './documentSync';
 
 const PARSE_AHEAD_LENGTH = 10_000;
@@ -36,10 +38,6 @@ class ScrollTracker {
     }
   }
 
-  update({ transactions }: ViewUpdate): void {
-    this.hasUserInput &&= !transactions.some(isReload);
-  }
-
   destroy(): void {
     this.listeners.abort();
   }
@@ -54,6 +52,19 @@ class ScrollTracker {
     this.view.dispatch({
       effects: EditorView.scrollIntoView(this.scrollTarget, { y: 'start' }),
     });
+  }
+
+  /** Keeps the same text at the top edge after a reload has replaced `oldDoc`. */
+  followReload(oldDoc: Text): void {
+    const { state } = this.view;
+    if (this.scrollLine > 1) {
+      const mapLineIndex = createLineMapper(
+        oldDoc.toString(),
+        state.doc.toString(),
+      );
+      this.scrollToLine(mapLineIndex(this.scrollLine - 1) + 1);
+      this.reportScroll(getDocumentId(state), this.scrollLine, false);
+    }
   }
 
   /** Runs once CodeMirror has measured the target line, whose height the fraction needs. */
@@ -114,6 +125,11 @@ export function createScrollReporter(
 ): Extension {
   return [
     scrollTracker.of(reportScroll),
+    EditorView.updateListener.of(({ view, transactions, startState }) => {
+      if (transactions.some(isReload)) {
+        view.plugin(scrollTracker)?.followReload(startState.doc);
+      }
+    }),
     EditorView.scrollHandler.of(
       (view, range) =>
         view.plugin(scrollTracker)?.applyScrollTarget(range) ?? false,
