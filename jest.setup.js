@@ -1,8 +1,5 @@
 import '@shopify/flash-list/jestSetup';
 import 'react-native-gesture-handler/jestSetup';
-import { configureGlobal } from 'fast-check';
-
-configureGlobal({ seed: 20270109 });
 
 jest.mock('react-native-keyboard-controller', () =>
   require('react-native-keyboard-controller/jest'),

@@ -1,0 +1,2 @@
+/** Jest's replacement for each imported style sheet. */
+export default '';
