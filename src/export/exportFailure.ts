@@ -1,6 +1,6 @@
 import { TimeoutError } from 'p-timeout';
 import { describeFileError } from '../library/errorMessages';
-import { FileError } from '../services/FileError';
+import { getFileErrorCode } from '../services/FileError';
 import type { ExportStep, PdfDestination } from './model';
 
 const reasonsByOperation: Record<ExportStep | PdfDestination, string> = {
@@ -19,7 +19,8 @@ export function describeExportFailure(
   if (error instanceof TimeoutError) {
     return 'creating the PDF took too long';
   }
-  return error instanceof FileError
-    ? describeFileError(error.code)
-    : reasonsByOperation[operation];
+  const code = getFileErrorCode(error);
+  return code === 'unknown'
+    ? reasonsByOperation[operation]
+    : describeFileError(code);
 }

@@ -71,6 +71,12 @@ pre {
   white-space: normal;
 }
 
+/* An equation number would overlap the last line of a wrapped formula. */
+.math-display .katex-display > .katex > .katex-html > .katex-tag {
+  position: static;
+  float: right;
+}
+
 .image img,
 .document .diagram > svg {
   min-width: 0;
@@ -84,4 +90,13 @@ table > :first-child > :first-child > th:first-child {
 
 table > :first-child > :first-child > th:last-child {
   border-start-end-radius: calc(var(--blockRadius) - 1px);
+}
+
+/* Some PDF readers draw a hairline where a fill meets the edge of its mask. */
+.notice::before,
+.markdown-alert > :first-child::before,
+input:checked::before {
+  box-sizing: border-box;
+  border: 1px solid transparent;
+  background-clip: padding-box;
 }

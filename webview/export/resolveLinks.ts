@@ -1,9 +1,5 @@
 import { slug } from 'github-slugger';
 import type { LinkReference } from '../../src/bridge/pageApi';
-import {
-  getNameKey,
-  removeMarkdownExtension,
-} from '../../src/library/entryNames';
 import { isOpenableUrl, parseLocalTarget } from '../../src/links/linkTarget';
 import { USER_ID_PREFIX } from '../renderer/model/anchors';
 
@@ -12,8 +8,7 @@ function getOwnAnchor(reference: LinkReference, title: string): string | null {
   const target = parseLocalTarget(reference);
   const path = target?.paths[0];
   const isOwnDocument =
-    path === undefined ||
-    getNameKey(removeMarkdownExtension(path)) === getNameKey(title);
+    path === undefined || path === title || path === `${title}.md`;
   return isOwnDocument && target?.anchor ? target.anchor.normalize() : null;
 }
 
