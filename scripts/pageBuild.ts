@@ -59,6 +59,8 @@ export async function createPageBuild(): Promise<BuildContext> {
       { in: 'webview/editor/main.ts', out: 'editor' },
       { in: 'webview/renderer/index.html', out: 'renderer' },
       { in: 'webview/renderer/main.ts', out: 'renderer' },
+      { in: 'webview/export/index.html', out: 'export' },
+      { in: 'webview/export/main.ts', out: 'export' },
       { in: 'webview/libraries/documents.ts', out: 'documents' },
       { in: 'webview/libraries/highlight.ts', out: 'highlight' },
       { in: 'webview/libraries/katex.ts', out: 'katex' },
