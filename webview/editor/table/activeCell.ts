@@ -1,6 +1,27 @@
 import type { Extension } from '@codemirror/state';
 import { Decoration, EditorView } from '@codemirror/view';
-import { findCell } from './tableModel';
+import { findCell, type CellLocation } from './tableModel';
+
+/** The outline follows the table's rounded corners, which would otherwise clip it. */
+function formatOutlineStyle({
+  table,
+  rowIndex,
+  columnIndex,
+}: CellLocation): string {
+  const isTop = rowIndex === 0;
+  const isBottom = rowIndex === table.rowCount - 1;
+  const isLeft = columnIndex === 0;
+  const isRight = columnIndex === table.alignments.length - 1;
+  const radii = [
+    isTop && isLeft,
+    isTop && isRight,
+    isBottom && isRight,
+    isBottom && isLeft,
+  ].map(isTableCorner =>
+    isTableCorner ? 'var(--cornerRadius)' : 'var(--cellRadius)',
+  );
+  return `--activeColumn: ${columnIndex + 1}; --outlineRadius: ${radii.join(' ')}`;
+}
 
 /** The row draws the outline, so that no text node is replaced under a finger or an IME. */
 const cellOutline = EditorView.decorations.compute(
@@ -14,7 +35,7 @@ const cellOutline = EditorView.decorations.compute(
     return Decoration.set(
       Decoration.line({
         class: 'cm-tableActiveRow',
-        attributes: { style: `--activeColumn: ${location.columnIndex + 1}` },
+        attributes: { style: formatOutlineStyle(location) },
       }).range(location.row.lineFrom),
     );
   },

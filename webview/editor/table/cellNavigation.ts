@@ -8,7 +8,10 @@ import {
 } from './tableModel';
 import { formatRow, getLastCell, isBlankLine } from './tableRow';
 
-/** Puts the caret after a cell's text. A row that is too short gains the missing cells. */
+/** The header text of a table from the Insert menu. */
+const PLACEHOLDER = /^Column \d$/;
+
+/** Puts the caret after a cell's text, or selects a placeholder. A row that is too short gains the missing cells. */
 export function selectCell(
   table: Table,
   rowIndex: number,
@@ -17,7 +20,9 @@ export function selectCell(
   const row = getRow(table, rowIndex);
   const cell = row.cells[columnIndex];
   if (cell) {
-    return { selection: { anchor: cell.textTo } };
+    const isPlaceholder = rowIndex === 0 && PLACEHOLDER.test(cell.text);
+    const anchor = isPlaceholder ? cell.textFrom : cell.textTo;
+    return { selection: { anchor, head: cell.textTo } };
   }
   const rowText = formatRow(listCellSources(table, row, columnIndex + 1));
   return {

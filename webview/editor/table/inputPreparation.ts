@@ -21,8 +21,23 @@ function typeText(view: EditorView, text: string): void {
   });
 }
 
+/** Opening a file or switching modes can leave the caret on hidden syntax. Setting it applies the caret rules. */
+function moveCaretIntoCell(view: EditorView): void {
+  const { selection } = view.state;
+  const location = findCell(view.state);
+  if (!location) {
+    return;
+  }
+  const { table, row, cell } = location;
+  const { head } = selection.main;
+  if (row === table.delimiter || head < cell.textFrom || head > cell.to) {
+    view.dispatch({ selection });
+  }
+}
+
 /** Makes the edits that cannot wait until the browser has changed the DOM. */
 export const inputPreparation: Extension = EditorView.domEventHandlers({
+  keydown: (_event, view) => moveCaretIntoCell(view),
   beforeinput: ({ inputType, data }, view) => {
     const isHandled =
       inputType === 'insertText' && isBorderSelected(view.state);
@@ -32,6 +47,7 @@ export const inputPreparation: Extension = EditorView.domEventHandlers({
     return isHandled;
   },
   compositionstart: (_event, view) => {
+    moveCaretIntoCell(view);
     if (isBorderSelected(view.state)) {
       typeText(view, '');
     }

@@ -2,28 +2,22 @@ import type { Extension } from '@codemirror/state';
 import { ViewPlugin } from '@codemirror/view';
 import { findTable } from './tableModel';
 
-interface ScrolledTable {
-  frame: Element;
-  from: number;
-  scrollLeft: number;
-}
-
 /** CodeMirror replaces a long table's frame as rows enter the viewport, which resets its horizontal scroll. */
 export const scrollRestoration: Extension = ViewPlugin.define(view => {
-  let scrolledTable: ScrolledTable | null = null;
+  /** The offset of the table that was scrolled last. */
+  let tableFrom: number | undefined;
+  let scrollLeft = 0;
+  let hasViewportMoved = false;
 
   function findTableStart(frame: Element): number | undefined {
     const row = frame.querySelector('.cm-tableRow');
     return row ? findTable(view.state, view.posAtDOM(row))?.from : undefined;
   }
 
-  function recordScroll({ target: frame }: Event): void {
-    if (frame instanceof Element && frame.matches('.cm-table')) {
-      const from = findTableStart(frame);
-      scrolledTable =
-        from === undefined
-          ? null
-          : { frame, from, scrollLeft: frame.scrollLeft };
+  function recordScroll({ target }: Event): void {
+    if (target instanceof Element && target.matches('.cm-table')) {
+      tableFrom = findTableStart(target);
+      scrollLeft = target.scrollLeft;
     }
   }
 
@@ -31,19 +25,17 @@ export const scrollRestoration: Extension = ViewPlugin.define(view => {
   view.contentDOM.addEventListener('scroll', recordScroll, true);
 
   return {
-    update({ changes }) {
-      if (scrolledTable) {
-        scrolledTable.from = changes.mapPos(scrolledTable.from);
-      }
+    update({ changes, viewportMoved }) {
+      tableFrom &&= changes.mapPos(tableFrom);
+      hasViewportMoved = viewportMoved;
     },
     docViewUpdate() {
-      if (!scrolledTable || scrolledTable.frame.isConnected) {
+      if (tableFrom === undefined || !hasViewportMoved) {
         return;
       }
       for (const frame of view.contentDOM.querySelectorAll('.cm-table')) {
-        if (findTableStart(frame) === scrolledTable.from) {
-          frame.scrollLeft = scrolledTable.scrollLeft;
-          scrolledTable.frame = frame;
+        if (findTableStart(frame) === tableFrom) {
+          frame.scrollLeft = scrollLeft;
         }
       }
     },

@@ -2,6 +2,8 @@
   /* The width of the one padding space that each cell shows. */
   --spaceWidth: 0.28em;
   --cellPadding: 0.55em 0.8em;
+  --cellRadius: 6px;
+  --cornerRadius: calc(var(--blockRadius) - 1px);
 
   /* Without containment, a wide table would widen the whole document. */
   contain: inline-size;
@@ -111,7 +113,7 @@
   grid-column: var(--activeColumn) / span 1;
   inset: 0;
   border: 2px solid var(--primary);
-  border-radius: 6px;
+  border-radius: var(--outlineRadius);
   pointer-events: none;
 }
 

@@ -1,4 +1,4 @@
-import type { Extension } from '@codemirror/state';
+import { Prec, type Extension } from '@codemirror/state';
 import { activeCell } from './activeCell';
 import { caretRules } from './caretRules';
 import { compositionRepair } from './compositionRepair';
@@ -12,7 +12,8 @@ import './table.css';
 
 /** Rich mode's editable tables. */
 export const tableGrid: Extension = [
-  gridView,
+  // The highest precedence nests innermost, so a hidden backslash does not split a code span.
+  Prec.highest(gridView),
   activeCell,
   scrollRestoration,
   exitButton,

@@ -1,5 +1,5 @@
 import { Prec, type Extension } from '@codemirror/state';
-import { keymap, type EditorView } from '@codemirror/view';
+import { keymap, type EditorView, type KeyBinding } from '@codemirror/view';
 import { selectPreviousCell } from './cellNavigation';
 import { createEnterSpec } from './enterKey';
 import { createCellCommand, tableCommands } from './tableCommands';
@@ -66,6 +66,24 @@ function moveVertically(view: EditorView, direction: 1 | -1): boolean {
   return true;
 }
 
+function bindCellEdge(key: string, edge: 'textFrom' | 'textTo'): KeyBinding {
+  function moveHead(view: EditorView, anchor?: number): boolean {
+    const head = findCell(view.state)?.cell[edge];
+    if (head !== undefined) {
+      view.dispatch({
+        selection: { anchor: anchor ?? head, head },
+        scrollIntoView: true,
+      });
+    }
+    return head !== undefined;
+  }
+  return {
+    key,
+    run: view => moveHead(view),
+    shift: view => moveHead(view, view.state.selection.main.anchor),
+  };
+}
+
 export const tableKeymap: Extension = Prec.highest(
   keymap.of([
     {
@@ -77,17 +95,7 @@ export const tableKeymap: Extension = Prec.highest(
     { key: 'Mod-Enter', run: tableCommands.exitTable },
     { key: 'ArrowUp', run: view => moveVertically(view, -1) },
     { key: 'ArrowDown', run: view => moveVertically(view, 1) },
-    {
-      key: 'Home',
-      run: createCellCommand(({ cell }) => ({
-        selection: { anchor: cell.textFrom },
-      })),
-    },
-    {
-      key: 'End',
-      run: createCellCommand(({ cell }) => ({
-        selection: { anchor: cell.textTo },
-      })),
-    },
+    bindCellEdge('Home', 'textFrom'),
+    bindCellEdge('End', 'textTo'),
   ]),
 );
