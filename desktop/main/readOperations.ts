@@ -5,7 +5,7 @@ import { FileError } from '../../src/services/FileError';
 import type { DirectoryEntry } from '../../src/services/FolderStore';
 import { isWithinDirectory, resolveTargetPath } from './entryPaths';
 
-// Over thousands of small files these take about half the time of their node:fs/promises versions.
+// These cost less per call than their node:fs/promises versions, which adds up over thousands of files.
 const readStats = promisify(fs.stat);
 const readBytes = promisify(fs.readFile);
 
