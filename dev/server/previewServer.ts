@@ -1,5 +1,5 @@
 import type { AddressInfo } from 'node:net';
-import { build, preview } from 'vite';
+import { preview } from 'vite';
 import { buildPagesOnce } from '../../scripts/pageBuild';
 import { createDevServerPlugin } from './devServerPlugin';
 import { createViteConfig } from './viteConfig';
@@ -11,6 +11,8 @@ export interface PreviewServer {
 
 /** Builds the pages and a production bundle of the browser preview, for tests and benchmarks. */
 export async function buildPreview(): Promise<void> {
+  // tsx would recompile a static import, which breaks the helper that Vite emits for `import()`.
+  const { build } = await import('vite');
   await Promise.all([buildPagesOnce(), build(createViteConfig('production'))]);
 }
 

@@ -1,13 +1,14 @@
 import { build as buildWithEsbuild } from 'esbuild';
 import fs from 'node:fs/promises';
 import path from 'node:path';
-import { build as buildWithVite, mergeConfig } from 'vite';
 import { createRendererViteConfig } from '../../desktop/rendererViteConfig';
 import { description, name, version } from '../../package.json';
 import { PAGES_DIRECTORY } from '../pageBuild';
 
 /** Writes a complete Electron app, which needs no node_modules. The pages must be built already. */
 export async function buildDesktopApp(outputDirectory: string): Promise<void> {
+  // tsx would recompile a static import, which breaks the helper that Vite emits for `import()`.
+  const { build: buildWithVite, mergeConfig } = await import('vite');
   const rendererDirectory = path.resolve(outputDirectory, 'renderer');
   await Promise.all([
     buildWithVite(
