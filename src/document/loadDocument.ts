@@ -88,10 +88,15 @@ export function loadActiveDocument(): AsyncAppThunk {
         }
         return;
       }
+      // A reader who follows a link to a file without saved preferences stays in the same layout.
+      const { layout } =
+        getState().document.backUris.length > 0
+          ? getState().view.prefs
+          : DEFAULT_VIEW_PREFS;
       dispatch(
         documentActions.documentOpened({
           document: result,
-          prefs: prefs ?? DEFAULT_VIEW_PREFS,
+          prefs: prefs ?? { ...DEFAULT_VIEW_PREFS, layout },
         }),
       );
       dispatch(recentFileAdded({ uri, openedAt: Date.now() }));
