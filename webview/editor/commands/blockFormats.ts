@@ -4,9 +4,9 @@ import type {
   TransactionSpec,
 } from '@codemirror/state';
 import type { SyntaxNode } from '@lezer/common';
+import type { TextChange } from '../../../src/text/textChange';
 import { planMarkerChanges } from './createCommand';
 import {
-  findPreviousSibling,
   getIndentWidth,
   getListKind,
   getNextListMarker,
@@ -17,6 +17,7 @@ import {
   type LinePrefix,
   type ListKind,
 } from './linePrefix';
+import { findPreviousSibling, listNestedLines } from './listStructure';
 import { findAncestor, isProseLine, listSelectedLines } from './syntaxContext';
 
 /** Returns the selected prose lines. A blank line counts only if it is the whole selection. */
@@ -87,10 +88,26 @@ export function planHeadingToggle(
   );
 }
 
+/** Indents the lines nested in `item` where `newMarker` is too wide for them to stay nested. */
+function keepLinesNested(
+  state: EditorState,
+  item: LinePrefix,
+  newMarker: string,
+): TextChange[] {
+  const lines = item.listMarker ? listNestedLines(state.doc, item) : [];
+  const contentWidth = getIndentWidth(item) + newMarker.length + 1;
+  const missingWidth = lines[0] ? contentWidth - getIndentWidth(lines[0]) : 0;
+  const insert = ' '.repeat(Math.max(0, missingWidth));
+  return lines.map(({ indentFrom, indent }) => {
+    const from = indentFrom + indent.length;
+    return { from, to: from, insert };
+  });
+}
+
 /** Numbers each nesting level on its own, and continues from a numbered item above. */
 function numberLines(state: EditorState, prefixes: LinePrefix[]): ChangeSpec {
   const markersByWidth: string[] = [];
-  return prefixes.map((prefix, index) => {
+  const changes = prefixes.flatMap((prefix, index) => {
     const width = getIndentWidth(prefix);
     const sibling = index === 0 && findPreviousSibling(state.doc, prefix);
     const previousMarker =
@@ -100,12 +117,13 @@ function numberLines(state: EditorState, prefixes: LinePrefix[]): ChangeSpec {
     const marker = previousMarker ? getNextListMarker(previousMarker) : '1.';
     markersByWidth.length = width;
     markersByWidth.push(marker);
-    return {
-      from: prefix.listFrom,
-      to: prefix.headingFrom,
-      insert: `${marker} `,
-    };
+    return [
+      { from: prefix.listFrom, to: prefix.headingFrom, insert: `${marker} ` },
+      ...keepLinesNested(state, prefix, marker),
+    ];
   });
+  // CodeMirror takes quadratic time for changes that are out of order.
+  return changes.sort((first, second) => first.from - second.from);
 }
 
 function convertToBullet(prefix: LinePrefix): ChangeSpec {

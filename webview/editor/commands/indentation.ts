@@ -3,23 +3,25 @@ import type {
   ChangeSpec,
   EditorState,
   StateCommand,
-  Text,
   TransactionSpec,
 } from '@codemirror/state';
 import { createCommand, planMarkerChanges } from './createCommand';
 import {
-  findParentItem,
-  findPreviousSibling,
   getContentIndent,
   getIndentWidth,
   getNextListMarker,
-  hasSameQuoteDepth,
-  isBlankLine,
   isNumbered,
   parseLinePrefix,
   type LinePrefix,
 } from './linePrefix';
-import { findAncestor, isProseLine } from './syntaxContext';
+import {
+  findLastChild,
+  findParentItem,
+  findPreviousSibling,
+  listNestedLines,
+  type NestedLine,
+} from './listStructure';
+import { findAncestor, isProseLine, listSelectedLines } from './syntaxContext';
 
 /** Returns the list item on whose first line the selection starts. */
 function findSelectedItem(state: EditorState): LinePrefix | null {
@@ -37,84 +39,60 @@ export function canChangeIndent(state: EditorState): boolean {
   return findSelectedItem(state) !== null || isInCode(state);
 }
 
-/** Returns `item`, the selected items after it at its level, and the lines nested in them. */
-function listMovedLines(state: EditorState, item: LinePrefix): LinePrefix[] {
-  const { doc, selection } = state;
-  const prefixes = [item];
-  for (let number = item.line.number + 1; number <= doc.lines; number += 1) {
-    const prefix = parseLinePrefix(doc.line(number));
-    if (!hasSameQuoteDepth(prefix, item)) {
-      break;
-    }
-    if (isBlankLine(prefix)) {
-      continue;
-    }
-    const extraWidth = getIndentWidth(prefix) - getIndentWidth(item);
-    const isSelectedItem =
-      prefix.listMarker !== '' && prefix.line.from < selection.main.to;
-    if (extraWidth < (isSelectedItem ? 0 : 1)) {
-      break;
-    }
-    prefixes.push(prefix);
-  }
-  return prefixes;
+/** Moves `nestedLine` as far as `item` moves when its indentation becomes `newIndent`. */
+function shiftLine(
+  nestedLine: NestedLine,
+  item: LinePrefix,
+  newIndent: string,
+): ChangeSpec {
+  const { indent, indentFrom } = nestedLine;
+  const ownIndent = indent.slice(item.indent.length);
+  // Spaces before a tab add no width.
+  const isReusable =
+    indent.startsWith(item.indent) &&
+    !(newIndent.endsWith(' ') && ownIndent.startsWith('\t'));
+  const ownWidth = getIndentWidth(nestedLine) - getIndentWidth(item);
+  return {
+    from: indentFrom,
+    to: indentFrom + indent.length,
+    insert: newIndent + (isReusable ? ownIndent : ' '.repeat(ownWidth)),
+  };
 }
 
-/** Moves items to `indent`. Numbered ones count on from `newSibling`, or from 1, as a nested list must. */
+/**
+ * Moves the selected items at the level of `firstItem` to `newIndent`, with their nested lines.
+ * Numbered ones count on from `newSibling`, or from 1, as a nested list must.
+ */
 function planItemMove(
   state: EditorState,
-  item: LinePrefix,
-  indent: string,
+  firstItem: LinePrefix,
+  newIndent: string,
   newSibling: LinePrefix | null,
 ): TransactionSpec | null {
+  const items = listSelectedLines(state)
+    .filter(line => isProseLine(state, line))
+    .map(parseLinePrefix)
+    .filter(
+      ({ quote, indent, listMarker }) =>
+        listMarker && quote === firstItem.quote && indent === firstItem.indent,
+    );
   let marker =
     newSibling && isNumbered(newSibling) ? newSibling.listMarker : '0.';
   const changes: ChangeSpec[] = [];
-  for (const prefix of listMovedLines(state, item)) {
-    const { indentFrom, listFrom, listMarker } = prefix;
-    const extraWidth = getIndentWidth(prefix) - getIndentWidth(item);
-    // Spaces before a tab add no width, so a tab is kept only after other tabs.
-    const extraIndent = /^\t*$/.test(indent + item.indent + prefix.indent)
-      ? prefix.indent.slice(item.indent.length)
-      : ' '.repeat(extraWidth);
-    changes.push({
-      from: indentFrom,
-      to: listFrom,
-      insert: indent + extraIndent,
-    });
-    if (extraWidth === 0 && isNumbered(prefix)) {
+  for (const item of items) {
+    changes.push(shiftLine(item, item, newIndent));
+    if (isNumbered(item)) {
       marker = getNextListMarker(marker);
-      changes.push({
-        from: listFrom,
-        to: listFrom + listMarker.length,
-        insert: marker,
-      });
+      const from = item.listFrom;
+      changes.push({ from, to: from + item.listMarker.length, insert: marker });
     }
+    changes.push(
+      listNestedLines(state.doc, item).map(line =>
+        shiftLine(line, item, newIndent),
+      ),
+    );
   }
   return planMarkerChanges(state, changes);
-}
-
-/** Returns the last direct child of `parent`, whose next sibling is `item`. */
-function findLastChild(
-  doc: Text,
-  parent: LinePrefix,
-  item: LinePrefix,
-): LinePrefix | null {
-  let child: LinePrefix | null = null;
-  for (
-    let number = parent.line.number + 1;
-    number < item.line.number;
-    number += 1
-  ) {
-    const prefix = parseLinePrefix(doc.line(number));
-    if (
-      prefix.listMarker &&
-      getIndentWidth(prefix) <= getIndentWidth(child ?? prefix)
-    ) {
-      child = prefix;
-    }
-  }
-  return child;
 }
 
 const indentItems = createCommand(state => {
@@ -123,7 +101,7 @@ const indentItems = createCommand(state => {
   if (!item || !newParent) {
     return null;
   }
-  const newSibling = findLastChild(state.doc, newParent, item);
+  const newSibling = findLastChild(state.doc, newParent);
   const indent = item.indent.endsWith('\t')
     ? `${item.indent}\t`
     : getContentIndent(newParent);

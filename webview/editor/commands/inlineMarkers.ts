@@ -30,7 +30,7 @@ export function createCodeFence(code: string, minLength: number): string {
 }
 
 /** CommonMark ignores an emphasis marker that has a letter outside it and punctuation inside. */
-function excludeEdgePunctuation(
+export function excludeEdgePunctuation(
   state: EditorState,
   range: TextRange,
 ): TextRange {
@@ -57,13 +57,7 @@ export function addMarkers(
   { nodeName, marker }: InlineStyle,
 ): ChangeSpec {
   const isCode = nodeName === 'InlineCode';
-  const range = expandOverNodes(
-    state,
-    isCode ? target : excludeEdgePunctuation(state, target),
-  );
-  if (range.from === range.to) {
-    return [];
-  }
+  const range = expandOverNodes(state, target);
   const nodes = listTouchingNodes(state, range, [nodeName]);
   const from = Math.min(range.from, nodes[0]?.from ?? range.from);
   const to = Math.max(range.to, nodes.at(-1)?.to ?? range.to);
@@ -79,6 +73,11 @@ export function addMarkers(
   ];
 }
 
+function fitKeptRange(state: EditorState, range: TextRange): TextRange {
+  const text = excludeEdgePunctuation(state, trimRange(state, range));
+  return text.from < text.to ? expandOverNodes(state, text) : text;
+}
+
 /** Removes the style of `node` from `target`. The text of `node` on each side of `target` keeps it. */
 export function removeMarkers(
   state: EditorState,
@@ -89,8 +88,8 @@ export function removeMarkers(
   // A marker cannot go inside a nested construct.
   const from = node.enter(target.from, 0)?.from ?? target.from;
   const to = node.enter(target.to, 0)?.to ?? target.to;
-  const before = trimRange(state, { from: content.from, to: from });
-  const after = trimRange(state, { from: to, to: content.to });
+  const before = fitKeptRange(state, { from: content.from, to: from });
+  const after = fitKeptRange(state, { from: to, to: content.to });
   const text = trimRange(state, content);
   const opener = { from: node.from, to: text.from };
   const closer = { from: text.to, to: node.to };

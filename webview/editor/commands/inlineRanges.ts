@@ -25,7 +25,7 @@ export const ATOMIC_NODE_NAMES = [
   'Entity',
 ];
 
-const INLINE_NODE_NAMES = [
+export const INLINE_NODE_NAMES = [
   ...ATOMIC_NODE_NAMES,
   'StrongEmphasis',
   'Emphasis',
@@ -33,13 +33,18 @@ const INLINE_NODE_NAMES = [
   'Link',
 ];
 
+/** Excludes outer whitespace, and the quote markers after an outer line break. */
 export function trimRange(
   state: EditorState,
   { from, to }: TextRange,
 ): TextRange {
-  const text = state.sliceDoc(from, to);
-  const trimmedFrom = to - text.trimStart().length;
-  return { from: trimmedFrom, to: trimmedFrom + text.trim().length };
+  const text = state
+    .sliceDoc(from, to)
+    .replace(/^\s*\n[\s>]*/, '')
+    .trimStart();
+  const trimmedFrom = to - text.length;
+  const { length } = text.replace(/\n[\s>]*$/, '').trimEnd();
+  return { from: trimmedFrom, to: trimmedFrom + length };
 }
 
 /** Grows `range` until markers at its ends would cut through no other construct. */

@@ -1,7 +1,14 @@
 import type { EditorState, TransactionSpec } from '@codemirror/state';
+import {
+  findSpanEnding,
+  getMarkerRun,
+  isInEmptySpan,
+  isInSuspendedSpan,
+} from './caretSpans';
 import { planMarkerChanges } from './createCommand';
 import {
   addMarkers,
+  excludeEdgePunctuation,
   getContentRange,
   removeMarkers,
   type InlineStyle,
@@ -20,48 +27,6 @@ export const STRIKETHROUGH: InlineStyle = {
   marker: '~~',
 };
 export const CODE: InlineStyle = { nodeName: 'InlineCode', marker: '`' };
-
-const MARK_NODE_NAMES = ['EmphasisMark', 'StrikethroughMark'];
-// All four styles, nested.
-const MAX_MARKER_RUN_LENGTH = 6;
-
-/** Returns the marker characters that directly follow `position`. */
-function getMarkerRun(state: EditorState, position: number): string {
-  const text = state.sliceDoc(position, position + MAX_MARKER_RUN_LENGTH);
-  return text.replace(/[^*~`].*/s, '');
-}
-
-function hasMarker(markerRun: string, marker: string): boolean {
-  return markerRun.match(/\*\*|~~|./g)?.includes(marker) ?? false;
-}
-
-/** Returns whether the caret is between markers with no text yet, which the parser does not see as a span. */
-function isInEmptySpan(state: EditorState, marker: string): boolean {
-  const { head } = state.selection.main;
-  const markerRun = getMarkerRun(state, head);
-  let length = 0;
-  while (
-    markerRun[length] === state.sliceDoc(head - length - 1, head - length)
-  ) {
-    length += 1;
-  }
-  return (
-    hasMarker(markerRun.slice(0, length), marker) &&
-    !findAncestor(state, head, 0, MARK_NODE_NAMES)
-  );
-}
-
-/** Returns whether a space was just typed before a closing marker, which suspends the span for the parser. */
-function isInSuspendedSpan(state: EditorState, marker: string): boolean {
-  const { head } = state.selection.main;
-  return (
-    marker !== CODE.marker &&
-    state.sliceDoc(head - 1, head) === ' ' &&
-    hasMarker(getMarkerRun(state, head), marker) &&
-    !findAncestor(state, head, 1, MARK_NODE_NAMES) &&
-    state.sliceDoc(state.doc.lineAt(head).from, head).includes(marker)
-  );
-}
 
 export function isStyleActive(
   state: EditorState,
@@ -86,18 +51,21 @@ function planStyleEnd(
 ): TransactionSpec | null {
   const { head } = state.selection.main;
   if (isInEmptySpan(state, marker)) {
-    return {
-      changes: { from: head - marker.length, to: head + marker.length },
-    };
-  }
-  if (isInSuspendedSpan(state, marker)) {
-    const lineFrom = state.doc.lineAt(head).from;
-    const textEnd = lineFrom + state.sliceDoc(lineFrom, head).trimEnd().length;
-    const markerRun = getMarkerRun(state, head);
+    const inner = getMarkerRun(state, head).indexOf(marker);
+    const outer = inner + marker.length;
     return {
       changes: [
-        { from: textEnd, insert: markerRun },
-        { from: head, to: head + markerRun.length },
+        { from: head - outer, to: head - inner },
+        { from: head + inner, to: head + outer },
+      ],
+    };
+  }
+  const ending = findSpanEnding(state);
+  if (ending && isInSuspendedSpan(state, marker)) {
+    return {
+      changes: [
+        { from: ending.from, insert: ending.markers },
+        { from: head, to: ending.to },
       ],
     };
   }
@@ -147,7 +115,11 @@ export function planStyleToggle(
   if (selection.empty) {
     return planStyleEnd(state, style) ?? planStyleStart(state, style);
   }
-  const targets = listTargetRanges(state);
+  const targets = listTargetRanges(state)
+    .map(range =>
+      style === CODE ? range : excludeEdgePunctuation(state, range),
+    )
+    .filter(({ from, to }) => from < to);
   const nodes = targets.map(target =>
     findEnclosingNode(state, target, [style.nodeName]),
   );

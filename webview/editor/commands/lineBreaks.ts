@@ -1,7 +1,6 @@
 import { EditorState, type TransactionSpec } from '@codemirror/state';
+import { findSpanEnding } from './caretSpans';
 import {
-  findParentItem,
-  findPreviousSibling,
   getContentIndent,
   getNextListMarker,
   getOuterQuote,
@@ -9,6 +8,7 @@ import {
   parseLinePrefix,
   type LinePrefix,
 } from './linePrefix';
+import { findParentItem, findPreviousSibling } from './listStructure';
 import { getSingleChange } from './singleChange';
 import {
   findLiteralBlock,
@@ -55,7 +55,7 @@ function planBlockEnd(state: EditorState, prefix: LinePrefix): TransactionSpec {
   );
 }
 
-/** Plans Enter in a list or a quote, and returns null elsewhere. It changes no other line. */
+/** Plans Enter in a list, in a quote or before closing markers, and returns null elsewhere. It changes no other line. */
 export function planLineBreak(state: EditorState): TransactionSpec | null {
   const selection = state.selection.main;
   const line = state.doc.lineAt(selection.from);
@@ -84,10 +84,12 @@ export function planLineBreak(state: EditorState): TransactionSpec | null {
     );
   }
   const item = listMarker ? prefix : findParentItem(state.doc, prefix);
-  if (item) {
-    return planReplacement(selection, `\n${createNextItem(state, item)}`);
+  const lineStart = item ? createNextItem(state, item) : quote;
+  const ending = findSpanEnding(state);
+  if (ending) {
+    return planReplacement(ending, `${ending.markers}\n${lineStart}`);
   }
-  return quote ? planReplacement(selection, `\n${quote}`) : null;
+  return lineStart ? planReplacement(selection, `\n${lineStart}`) : null;
 }
 
 /** Plans Shift+Enter: a new line in the same list item or quote. */

@@ -71,7 +71,7 @@ export function isBlankLine({ line, listFrom }: LinePrefix): boolean {
   return listFrom === line.to;
 }
 
-export function getIndentWidth({ indent }: LinePrefix): number {
+export function getIndentWidth({ indent }: { indent: string }): number {
   return countColumn(indent, MARKDOWN_TAB_SIZE);
 }
 
@@ -90,50 +90,4 @@ export function getNextListMarker(listMarker: string): string {
 /** Returns `quote` without its innermost marker. */
 export function getOuterQuote(quote: string): string {
   return quote.replace(/> ?$/, '');
-}
-
-export function hasSameQuoteDepth(
-  first: LinePrefix,
-  second: LinePrefix,
-): boolean {
-  return first.quote.split('>').length === second.quote.split('>').length;
-}
-
-/** Returns the nearest item above `start`, in the same list, that is indented by at most `maxWidth`. */
-function findItemAbove(
-  doc: Text,
-  start: LinePrefix,
-  maxWidth: number,
-): LinePrefix | null {
-  for (let number = start.line.number - 1; number >= 1; number -= 1) {
-    const prefix = parseLinePrefix(doc.line(number));
-    if (!hasSameQuoteDepth(prefix, start)) {
-      return null;
-    }
-    if (prefix.listMarker && getIndentWidth(prefix) <= maxWidth) {
-      return prefix;
-    }
-    if (!prefix.indent && !isBlankLine(prefix)) {
-      return null;
-    }
-  }
-  return null;
-}
-
-export function findParentItem(
-  doc: Text,
-  child: LinePrefix,
-): LinePrefix | null {
-  return child.indent
-    ? findItemAbove(doc, child, getIndentWidth(child) - 1)
-    : null;
-}
-
-export function findPreviousSibling(
-  doc: Text,
-  item: LinePrefix,
-): LinePrefix | null {
-  const width = getIndentWidth(item);
-  const itemAbove = findItemAbove(doc, item, width);
-  return itemAbove && getIndentWidth(itemAbove) === width ? itemAbove : null;
 }
