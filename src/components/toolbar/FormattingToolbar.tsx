@@ -5,6 +5,10 @@ import { selectLayout } from '../../view/selectors';
 import { TABLE_ITEMS } from './tableItems';
 import { MATH_ITEMS, TEXT_ITEMS } from './textItems';
 import ToolbarRow from './ToolbarRow';
+import { useDelayedRelease } from './useDelayedRelease';
+
+// Spans the gap between a blur and the next focus, which can cross the bridge.
+const HIDE_DELAY_MS = 100;
 
 const ITEMS_BY_CONTEXT = {
   text: TEXT_ITEMS,
@@ -22,12 +26,13 @@ export default function FormattingToolbar(): ReactElement | null {
     state => state.editor.formatState?.context ?? 'text',
   );
   const [hasFocus, setHasFocus] = useState(false);
+  const isInUse = useDelayedRelease(isEditorFocused || hasFocus, HIDE_DELAY_MS);
 
   // A button that unmounts with focus reports no blur.
   if (hasFocus && !isEditorVisible) {
     setHasFocus(false);
   }
-  if (!isEditorVisible || !(isEditorFocused || hasFocus)) {
+  if (!isEditorVisible || !isInUse) {
     return null;
   }
   return (
