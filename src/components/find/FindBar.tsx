@@ -1,7 +1,5 @@
-import CaseSensitive from 'lucide-react-native/icons/case-sensitive';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
-import WholeWord from 'lucide-react-native/icons/whole-word';
 import X from 'lucide-react-native/icons/x';
 import {
   useEffect,
@@ -22,15 +20,20 @@ import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { space } from '../../theme/tokens';
 import { useIsWideLayout } from '../../theme/useIsWideLayout';
 import { viewActions } from '../../view/viewSlice';
-import Button from '../Button';
 import { useScaledPaneWidth } from '../document/useScaledPaneWidth';
 import IconButton from '../IconButton';
 import TextField from '../TextField';
 import { replaceAllMatches, returnToEditor } from './findActions';
+import FindOptions from './FindOptions';
 import MatchCount from './MatchCount';
+import ReplaceButtons from './ReplaceButtons';
 import { useFindQuery } from './useFindQuery';
 
 const MIN_SINGLE_ROW_WIDTH = 660;
+// Below this width the toggles would leave no room for the query, and move to the second row.
+const MIN_INLINE_OPTIONS_WIDTH = 360;
+// The editor compiles the query to a regular expression, whose size is limited.
+const MAX_QUERY_LENGTH = 1000;
 
 export default function FindBar(): ReactElement {
   const dispatch = useAppDispatch();
@@ -40,13 +43,14 @@ export default function FindBar(): ReactElement {
   const hasMatches = useAppSelector(state =>
     Boolean(state.editor.findStatus?.matchCount),
   );
-  const [query, updateQuery] = useFindQuery();
+  const { query, suggestedText, updateQuery } = useFindQuery();
   const [replacement, setReplacement] = useState('');
   const queryField = useRef<ComponentRef<typeof TextInput>>(null);
 
   useEffect(() => queryField.current?.focus(), [requestCount]);
 
   const isSingleRow = paneWidth >= MIN_SINGLE_ROW_WIDTH;
+  const isNarrow = paneWidth < MIN_INLINE_OPTIONS_WIDTH;
   const groupStyle = [styles.group, isSingleRow && styles.fill];
 
   function selectMatch(direction: FindDirection): void {
@@ -83,6 +87,14 @@ export default function FindBar(): ReactElement {
     onKeyPress: handleKeyPress,
     style: styles.fill,
   } as const;
+  const options = <FindOptions query={query} onChange={updateQuery} />;
+  const closeButton = (
+    <IconButton
+      icon={X}
+      label="Close"
+      onPress={() => dispatch(viewActions.findVisibilityChanged(false))}
+    />
+  );
 
   return (
     <View
@@ -94,32 +106,22 @@ export default function FindBar(): ReactElement {
     >
       <View style={groupStyle}>
         <TextField
+          // Mounting the field anew selects the suggestion, so that typing replaces it.
+          key={suggestedText}
           {...fieldProps}
           ref={queryField}
           label="Find"
           value={query.text}
+          maxLength={MAX_QUERY_LENGTH}
           autoFocus
-          selectTextOnFocus
+          selectTextOnFocus={query.text !== ''}
           enterKeyHint="search"
           onChangeText={text => updateQuery({ text })}
           onSubmitEditing={() => selectMatch('next')}
           trailing={
             <>
               {query.text !== '' && <MatchCount />}
-              <IconButton
-                icon={CaseSensitive}
-                label="Match case"
-                isActive={query.isCaseSensitive}
-                onPress={() =>
-                  updateQuery({ isCaseSensitive: !query.isCaseSensitive })
-                }
-              />
-              <IconButton
-                icon={WholeWord}
-                label="Whole word"
-                isActive={query.isWholeWord}
-                onPress={() => updateQuery({ isWholeWord: !query.isWholeWord })}
-              />
+              {!isNarrow && options}
             </>
           }
         />
@@ -135,6 +137,7 @@ export default function FindBar(): ReactElement {
           disabled={!hasMatches}
           onPress={() => selectMatch('next')}
         />
+        {isNarrow && closeButton}
       </View>
       <View style={groupStyle}>
         <TextField
@@ -144,17 +147,14 @@ export default function FindBar(): ReactElement {
           onChangeText={setReplacement}
           onSubmitEditing={replaceMatch}
         />
-        <Button label="Replace" disabled={!hasMatches} onPress={replaceMatch} />
-        <Button
-          label="Replace all"
+        {isNarrow && options}
+        <ReplaceButtons
+          hasTextLabels={!isNarrow}
           disabled={!hasMatches}
-          onPress={() => void dispatch(replaceAllMatches(replacement))}
+          onReplace={replaceMatch}
+          onReplaceAll={() => void dispatch(replaceAllMatches(replacement))}
         />
-        <IconButton
-          icon={X}
-          label="Close"
-          onPress={() => dispatch(viewActions.findVisibilityChanged(false))}
-        />
+        {!isNarrow && closeButton}
       </View>
     </View>
   );

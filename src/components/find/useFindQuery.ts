@@ -9,17 +9,23 @@ const EMPTY_QUERY: FindQuery = {
   isWholeWord: false,
 };
 
+interface FindQueryState {
+  query: FindQuery;
+  /** The text that was selected when the bar opened, once the editor has answered. */
+  suggestedText: string;
+  updateQuery: (changes: Partial<FindQuery>) => void;
+}
+
 /** Holds the query, which starts as the selected text, and keeps the editor's highlights in step with it. */
-export function useFindQuery(): [
-  FindQuery,
-  (changes: Partial<FindQuery>) => void,
-] {
+export function useFindQuery(): FindQueryState {
   const dispatch = useAppDispatch();
   const [query, setQuery] = useState(EMPTY_QUERY);
+  const [suggestedText, setSuggestedText] = useState('');
 
   useEffect(() => {
     void dispatch(requestEditor('getSuggestedQuery')).then(text => {
       if (text) {
+        setSuggestedText(text);
         setQuery(current => (current.text ? current : { ...current, text }));
       }
     });
@@ -30,5 +36,9 @@ export function useFindQuery(): [
     dispatch(notifyEditor('setFindQuery', query));
   }, [dispatch, query]);
 
-  return [query, changes => setQuery(current => ({ ...current, ...changes }))];
+  return {
+    query,
+    suggestedText,
+    updateQuery: changes => setQuery(current => ({ ...current, ...changes })),
+  };
 }
