@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAppSelector } from '../../store/hooks';
@@ -13,6 +13,9 @@ import DocumentBody from './DocumentBody';
 import DocumentFooter from './DocumentFooter';
 import DocumentHeader from './DocumentHeader';
 
+// A phone's keyboard in landscape leaves less, and the header and counts would leave no room for text.
+const MIN_FULL_PANE_HEIGHT = 260;
+
 interface DocumentPaneProps {
   uri: string;
 }
@@ -22,11 +25,14 @@ export default function DocumentPane({ uri }: DocumentPaneProps): ReactElement {
   const insets = useSafeAreaInsets();
   const isWideLayout = useIsWideLayout();
   const isKeyboardVisible = useKeyboardState(keyboard => keyboard.isVisible);
+  const keyboardHeight = useKeyboardState(keyboard => keyboard.height);
+  const paneHeight = useWindowDimensions().height - keyboardHeight;
+  const isCompact = isKeyboardVisible && paneHeight < MIN_FULL_PANE_HEIGHT;
   const isFindOpen = useAppSelector(state => state.view.isFindOpen);
 
   return (
     <View style={styles.pane}>
-      <DocumentHeader uri={uri} />
+      {!isCompact && <DocumentHeader uri={uri} />}
       {isFindOpen && <FindBar />}
       <DocumentBanners uri={uri} />
       <DocumentBody uri={uri} />
@@ -36,7 +42,7 @@ export default function DocumentPane({ uri }: DocumentPaneProps): ReactElement {
           { paddingBottom: isKeyboardVisible ? 0 : insets.bottom },
         ]}
       >
-        <DocumentFooter />
+        {!isCompact && <DocumentFooter />}
         <FormattingToolbar />
       </View>
     </View>
