@@ -43,7 +43,7 @@ export async function buildStaticHtml(
 <meta http-equiv="Content-Security-Policy" content="${CONTENT_SECURITY_POLICY}">
 <meta http-equiv="x-dns-prefetch-control" content="off">
 ${createElement('title', '', title).outerHTML}
-<style>${removeUnusedFonts(libraryCss)}${printCss}</style>
+<style>${removeUnusedFonts(libraryCss, content.textContent)}${printCss}</style>
 </head>
 <body>${content.outerHTML}</body>
 </html>`;
