@@ -1,6 +1,12 @@
 import { NOTE_PATH } from '../support/AppDriver';
-import { expect, test } from '../support/fixtures';
-import { getLine, getTop, MODES, selectMode } from './editorDriver';
+import { expect, TABLET_VIEWPORT, test } from '../support/fixtures';
+import {
+  getLine,
+  getTop,
+  MODES,
+  scrollToMiddle,
+  selectMode,
+} from './editorDriver';
 
 const STEPS = Array.from(
   { length: 300 },
@@ -19,7 +25,7 @@ async function expectStepAtTop(app) {
 }
 
 test.beforeEach(async ({ app }) => {
-  await app.openNote(TEXT);
+  await app.openNote(TEXT, { 'Notes/other.md': 'Other\n'.repeat(200) });
   await app.editor.getByText('Jump').click({ modifiers: ['ControlOrMeta'] });
   await expectStepAtTop(app);
 });
@@ -67,4 +73,18 @@ test('a file reopens where the user scrolled to', async ({ app, page }) => {
   await app.openFile('note.md');
 
   await expect.poll(() => getTop(heading)).toBeCloseTo(TOP_PADDING, -1);
+});
+
+test('a file reopens at its line after another scrolled file', async ({
+  app,
+  page,
+}) => {
+  await page.setViewportSize(TABLET_VIEWPORT);
+  await app.openFile('other.md');
+  await expect(app.editor).toContainText('Other');
+  await scrollToMiddle(app);
+
+  await app.openFile('note.md');
+
+  await expectStepAtTop(app);
 });

@@ -25,7 +25,7 @@ export function markRange(view: EditorView, range: LineRange): void {
     selection: { anchor: to },
     effects: [
       markEffect.of(Decoration.set(from < to ? mark.range(from, to) : [])),
-      EditorView.scrollIntoView(to),
+      EditorView.scrollIntoView(to, { y: 'center' }),
     ],
   });
 }

@@ -1,11 +1,12 @@
 import { forceParsing } from '@codemirror/language';
 import {
   EditorSelection,
+  Transaction,
   type Extension,
   type SelectionRange,
   type Text,
 } from '@codemirror/state';
-import { EditorView, ViewPlugin } from '@codemirror/view';
+import { EditorView, ViewPlugin, type ViewUpdate } from '@codemirror/view';
 import type { PageHostApi } from '../../src/bridge/pageApi';
 import { clampNumber } from '../../src/utils/clampNumber';
 import { createLineMapper } from '../renderer/model/lineMapping';
@@ -19,7 +20,7 @@ class ScrollTracker {
   scrollLine = 1;
   private readonly listeners = new AbortController();
   private hasUserInput = false;
-  private scrollTarget: SelectionRange | null = null;
+  private pendingTarget: SelectionRange | null = null;
   private width = window.innerWidth;
 
   constructor(
@@ -33,9 +34,15 @@ class ScrollTracker {
       () => this.handleScroll(),
       options,
     );
-    for (const type of ['wheel', 'pointerdown', 'keydown']) {
+    for (const type of ['wheel', 'pointerdown']) {
       window.addEventListener(type, () => (this.hasUserInput = true), options);
     }
+  }
+
+  update({ transactions }: ViewUpdate): void {
+    this.hasUserInput ||= transactions.some(transaction =>
+      transaction.annotation(Transaction.userEvent),
+    );
   }
 
   destroy(): void {
@@ -48,9 +55,9 @@ class ScrollTracker {
     const offset = this.getLineOffset();
     // Without a tree the target would appear unformatted, and move when the parser catches up.
     forceParsing(this.view, offset + PARSE_AHEAD_LENGTH);
-    this.scrollTarget = EditorSelection.cursor(offset);
+    this.pendingTarget = EditorSelection.cursor(offset);
     this.view.dispatch({
-      effects: EditorView.scrollIntoView(this.scrollTarget, { y: 'start' }),
+      effects: EditorView.scrollIntoView(this.pendingTarget, { y: 'start' }),
     });
   }
 
@@ -69,17 +76,19 @@ class ScrollTracker {
 
   /** Runs once CodeMirror has measured the target line, whose height the fraction needs. */
   applyScrollTarget(range: SelectionRange): boolean {
-    if (range !== this.scrollTarget) {
-      return false;
+    const isOwnTarget = range === this.pendingTarget;
+    this.pendingTarget = null;
+    if (isOwnTarget) {
+      this.view.scrollDOM.scrollTop = this.getExpectedScrollTop();
     }
-    this.view.scrollDOM.scrollTop = this.getExpectedScrollTop();
-    return true;
+    return isOwnTarget;
   }
 
   private handleScroll(): void {
     const { view } = this;
     const { scrollTop, clientHeight } = view.scrollDOM;
     if (
+      this.pendingTarget ||
       clientHeight === 0 ||
       Math.abs(scrollTop - this.getExpectedScrollTop()) < SCROLL_TOLERANCE
     ) {
