@@ -14,7 +14,7 @@ const REVEAL_DELAY_MS = 300;
 export const revealEffect = StateEffect.define<number | null>();
 
 /** A drag of a native selection handle is a "select" event that, unlike a key, does not scroll. */
-function isPointerSelection(transaction: Transaction): boolean {
+export function isPointerSelection(transaction: Transaction): boolean {
   const userEvent = transaction.annotation(Transaction.userEvent);
   return (
     userEvent === 'select.pointer' ||

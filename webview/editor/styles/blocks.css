@@ -10,7 +10,7 @@
   }
 
   /* The first typed character removes the <br>, also during an IME composition. */
-  &.cm-blockSpacing:not(.cm-raw):has(> br) {
+  &.cm-blockSpacing:not(.cm-raw):is(:has(> br), .cm-quote) {
     height: var(--blockSpacing, 0.75rem);
     line-height: var(--blockSpacing, 0.75rem);
   }

@@ -27,7 +27,15 @@ export function decorateBlankLines(builder: DecorationBuilder): void {
   for (const line of builder.getLines(builder.viewport)) {
     const { doc } = builder.state;
     const { number } = line.source;
-    if (line.content === '' && !hasText(doc, number) && isGap(doc, number)) {
+    // An empty quote line has no <br> by which the style sheet could notice the first character.
+    const isEditedQuoteLine =
+      line.source.length > 0 && builder.isRevealed(line.source);
+    if (
+      line.content === '' &&
+      !isEditedQuoteLine &&
+      !hasText(doc, number) &&
+      isGap(doc, number)
+    ) {
       line.addClass('cm-blockSpacing');
     }
   }
