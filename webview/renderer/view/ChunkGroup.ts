@@ -68,8 +68,8 @@ export class ChunkGroup {
     const oldElements = unusedChunks.map(({ element }) => element);
 
     const restoreState = captureInteractionState(oldElements, newElements);
-    embedLoader.transferEmbeds(oldElements, newElements);
     oldElements.forEach(element => element.remove());
+    embedLoader.transferEmbeds(oldElements, newElements);
     elements.forEach((element, index) => {
       const currentElement = this.element.children.item(index);
       if (currentElement !== element) {

@@ -58,7 +58,8 @@ export class DocumentView {
   renderSelection(): void {
     const selection = window.getSelection();
     const selectedGroups = this.groups.filter(
-      ({ isStale, element }) => isStale && selection?.containsNode(element),
+      ({ isStale, element }) =>
+        isStale && selection?.containsNode(element, true),
     );
     selectedGroups.forEach(group => group.renderChunks(this.embedLoader));
   }
