@@ -4,14 +4,13 @@ import {
   EditorState,
   StateField,
   Transaction,
-  type ChangeSet,
   type Extension,
 } from '@codemirror/state';
 import { EditorView } from '@codemirror/view';
 import type { DocumentSyncApi } from '../../src/bridge/editorApi';
 import type { DocumentEdit, DocumentVersion } from '../../src/bridge/pageApi';
-import type { TextChange } from '../../src/text/textChange';
 import { diffTexts } from '../../src/text/textDiff';
+import { listChanges } from './listChanges';
 
 /** Absent from the state while no document is loaded. */
 const versionField = StateField.define<DocumentVersion>({
@@ -31,14 +30,6 @@ export function getDocumentId(state: EditorState): string {
 
 export function isReload(transaction: Transaction): boolean {
   return transaction.annotation(Transaction.remote) === true;
-}
-
-function listChanges(changeSet: ChangeSet): TextChange[] {
-  const changes: TextChange[] = [];
-  changeSet.iterChanges((from, to, _newFrom, _newTo, inserted) =>
-    changes.push({ from, to, insert: inserted.toString() }),
-  );
-  return changes;
 }
 
 function createEditReporter(
