@@ -25,6 +25,8 @@ const iosProps: WebViewProps = {
   // The screen already resizes the page for the keyboard and the safe area.
   removeIosKeyboardObserver: true,
   automaticallyAdjustContentInsets: false,
+  // The library would restore the status bar style that it saw on mount, also after a theme change.
+  autoManageStatusBarEnabled: false,
   dataDetectorTypes: ['none'],
   // Both features make network requests.
   allowsLinkPreview: false,
