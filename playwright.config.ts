@@ -32,7 +32,13 @@ export default defineConfig({
     launchOptions: { executablePath: findChromium() },
   },
   projects: [
-    { name: 'e2e', testDir: 'e2e', testIgnore: 'screens/**' },
+    {
+      name: 'e2e',
+      testDir: 'e2e',
+      testIgnore: ['screens/**', 'webKitGtk.spec.ts'],
+    },
+    // Needs WebKitWebDriver and a display, so only .ci/run runs it.
+    { name: 'webkit-gtk', testMatch: 'e2e/smoke/webKitGtk.spec.ts' },
     ...screenProjects,
   ],
 });

@@ -108,6 +108,14 @@ export class AppDriver {
       .click();
   }
 
+  async selectDocumentMenuItem(itemName: string) {
+    await this.getButton('More options').last().click();
+    await this.page
+      .getByRole('dialog')
+      .getByRole('button', { name: itemName })
+      .click();
+  }
+
   async expectFileText(expectedText: string, filePath = NOTE_PATH) {
     await expect
       .poll(() => this.disk.readText(filePath), { intervals: [50] })
