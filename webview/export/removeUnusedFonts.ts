@@ -17,8 +17,8 @@ function coversAnyCharacter({ style }: CSSFontFaceRule, text: string): boolean {
   const unicodeRange = style.getPropertyValue('unicode-range') || 'U+0-10FFFF';
   // "U+20, U+400-45F" becomes "\u{20}\u{400}-\u{45F}".
   const characterClass = unicodeRange
-    .replace(/U\+|[,\s]/gi, '')
-    .replace(/[\da-f]+/gi, '\\u{$&}');
+    .replace(/[\da-f]+/gi, '\\u{$&}')
+    .replace(/U\+|[,\s]/gi, '');
   return new RegExp(`[${characterClass}]`, 'u').test(text);
 }
 
