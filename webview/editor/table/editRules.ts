@@ -1,11 +1,11 @@
 import {
   EditorState,
   Transaction,
-  type ChangeSet,
   type Extension,
   type TransactionSpec,
 } from '@codemirror/state';
 import type { TextChange } from '../../../src/text/textChange';
+import { listChanges } from '../listChanges';
 import { protectBorders, type SafeChange } from './borderProtection';
 import { listCellRepairs, mapEditedCell } from './cellRepair';
 import { findComposedCell } from './compositionRepair';
@@ -14,14 +14,6 @@ import { structuralEdit } from './tableCommands';
 import { findTable } from './tableModel';
 
 const LINE_COMMANDS = ['move.line', 'input.copyline', 'delete.line'];
-
-function listChanges(changeSet: ChangeSet): TextChange[] {
-  const changes: TextChange[] = [];
-  changeSet.iterChanges((from, to, _newFrom, _newTo, inserted) =>
-    changes.push({ from, to, insert: inserted.toString() }),
-  );
-  return changes;
-}
 
 /** Whole lines may be moved, copied and deleted among a table's body rows, but not across their edge. */
 function isLineCommandSafe(state: EditorState, changes: TextChange[]): boolean {
