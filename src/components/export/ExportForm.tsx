@@ -30,7 +30,9 @@ export default function ExportForm({
   destination,
   failureReason,
 }: ExportFormProps): ReactElement {
-  const isTallWindow = useWindowDimensions().height >= MIN_TALL_WINDOW_HEIGHT;
+  const { width, height } = useWindowDimensions();
+  const isTallWindow = height >= MIN_TALL_WINDOW_HEIGHT;
+  const isSideBySide = !isTallWindow && width > height;
   const isKeyboardVisible = useKeyboardState(state => state.isVisible);
   // The keyboard leaves a low window no room for more than the fields being edited.
   const showsMarginsOnly = isKeyboardVisible && !isTallWindow;
@@ -46,7 +48,7 @@ export default function ExportForm({
   return (
     <>
       <ScrollView
-        contentContainerStyle={styles.content}
+        contentContainerStyle={[styles.content, isSideBySide && styles.row]}
         bounces={false}
         keyboardShouldPersistTaps="handled"
       >
@@ -55,14 +57,17 @@ export default function ExportForm({
           style={[
             styles.thumbnail,
             !isTallWindow && styles.smallThumbnail,
+            isSideBySide && styles.sideThumbnail,
             isKeyboardVisible && styles.collapsedThumbnail,
           ]}
         />
-        <OptionFields
-          marginTexts={marginTexts}
-          isDisabled={status.type === 'running'}
-          showsMarginsOnly={showsMarginsOnly}
-        />
+        <View style={isSideBySide && styles.sideFields}>
+          <OptionFields
+            marginTexts={marginTexts}
+            isDisabled={status.type === 'running'}
+            showsMarginsOnly={showsMarginsOnly}
+          />
+        </View>
       </ScrollView>
       {!showsMarginsOnly && (
         <View style={styles.footer}>
@@ -84,8 +89,11 @@ export default function ExportForm({
 
 const styles = StyleSheet.create({
   content: { paddingHorizontal: space.xxl },
+  row: { flexDirection: 'row', gap: space.md },
+  sideFields: { flex: 1 },
   thumbnail: { height: 216, marginBottom: 10 },
   smallThumbnail: { height: 112 },
+  sideThumbnail: { width: '27%', height: 148, marginTop: space.xs },
   // The page stays mounted, so that it keeps the rendered document.
   collapsedThumbnail: { height: 0, marginBottom: 0 },
   footer: { padding: space.xxl, paddingTop: space.sm },
