@@ -1,12 +1,13 @@
 import { getFileErrorCode } from '../services/FileError';
 import type { AsyncAppThunk } from '../store/types';
-import { compareNames, isVisibleEntry } from './entryNames';
+import { isVisibleEntry } from './entryNames';
 import {
   directoryListed,
   expansionChanged,
   grantReplaced,
 } from './librarySlice';
 import type { DirectoryListing } from './model';
+import { sortByName } from './naturalOrder';
 import { selectFolders } from './selectors';
 
 let lastRequestNumber = 0;
@@ -22,9 +23,7 @@ export function refreshDirectory(uri: string): AsyncAppThunk {
     };
     try {
       const nodes = await files.listDirectory(uri);
-      listing.nodes = nodes
-        .filter(isVisibleEntry)
-        .sort((first, second) => compareNames(first.name, second.name));
+      listing.nodes = sortByName(nodes.filter(isVisibleEntry));
     } catch (error) {
       listing.errorCode = getFileErrorCode(error);
     }

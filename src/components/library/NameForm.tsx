@@ -1,4 +1,12 @@
-import { useState, type ReactElement, type ReactNode } from 'react';
+import {
+  useEffect,
+  useRef,
+  useState,
+  type ComponentRef,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
+import { Platform, type TextInput } from 'react-native';
 import type { NameError } from '../../library/entryNames';
 import {
   describeFileError,
@@ -31,10 +39,18 @@ export default function NameForm({
   onFinished,
   children,
 }: NameFormProps): ReactElement {
-  const { dismissModal } = useEnclosingModal();
+  const { dismissModal, hasOpened } = useEnclosingModal();
+  const input = useRef<ComponentRef<typeof TextInput>>(null);
   const [name, setName] = useState(initialName);
   const [errorMessage, setErrorMessage] = useState<string | null>(null);
   const [isSubmitting, setIsSubmitting] = useState(false);
+
+  // Android opens no keyboard for a field that takes focus before its modal's window has it.
+  useEffect(() => {
+    if (hasOpened) {
+      input.current?.focus();
+    }
+  }, [hasOpened]);
 
   async function submitName(): Promise<void> {
     if (isSubmitting) {
@@ -62,7 +78,8 @@ export default function NameForm({
         label="Name"
         value={name}
         errorMessage={errorMessage}
-        autoFocus
+        ref={input}
+        autoFocus={Platform.OS !== 'android'}
         selectTextOnFocus
         returnKeyType="done"
         submitBehavior="submit"

@@ -7,6 +7,8 @@ export type DismissModal = (onDismissed?: () => void) => void;
 
 export interface ModalTransition {
   isVisible: boolean;
+  /** Whether the opening animation has ended. */
+  hasOpened: boolean;
   /** 0 while the modal is hidden, 1 while it is fully shown. */
   progress: Animated.Value;
   dismissModal: DismissModal;
@@ -31,10 +33,11 @@ export function useModalTransition(onClose: () => void): ModalTransition {
   const durationMs = useMotionDuration();
   const [progress] = useState(() => new Animated.Value(0));
   const [isVisible, setIsVisible] = useState(true);
+  const [hasOpened, setHasOpened] = useState(false);
   const dismissal = useRef<{ onDismissed?: () => void }>(null);
 
   useEffect(
-    () => animateValue(progress, 1, durationMs),
+    () => animateValue(progress, 1, durationMs, () => setHasOpened(true)),
     [progress, durationMs],
   );
 
@@ -59,6 +62,7 @@ export function useModalTransition(onClose: () => void): ModalTransition {
 
   return {
     isVisible,
+    hasOpened,
     progress,
     dismissModal,
     restoreModal: () => animateValue(progress, 1, durationMs),
