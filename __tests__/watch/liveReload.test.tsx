@@ -1,4 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
+import { DEFAULT_SETTINGS } from '../../src/settings/model';
 import { INCOMPLETE_SETTLE_TIME_MS } from '../../src/watch/settleTime';
 import { FakeDesktop } from '../../test/FakeDesktop';
 import {
@@ -14,9 +15,10 @@ const TEXT = 'first line\nsecond line\n';
 
 beforeEach(() => jest.useFakeTimers());
 
-async function launchDesktop(text = TEXT) {
+async function launchDesktop(text = TEXT, settings = {}) {
   const desktop = new FakeDesktop();
   const device = new TestDevice({ [URI]: text, 'Notes/Travel/Ferry.md': '' });
+  device.storeValue('settings', { ...DEFAULT_SETTINGS, ...settings });
   const launch = await renderApp(device, { desktop });
 
   /** Null deletes the file. No time passes. */
@@ -32,8 +34,8 @@ async function launchDesktop(text = TEXT) {
   return { ...launch, desktop, changeFile };
 }
 
-async function openNote(text = TEXT) {
-  const launch = await launchDesktop(text);
+async function openNote(text = TEXT, settings = {}) {
+  const launch = await launchDesktop(text, settings);
   await pressRow('note.md');
   return launch;
 }
@@ -136,18 +138,23 @@ describe('a clean buffer', () => {
 });
 
 describe('a dirty buffer', () => {
-  it('goes to a conflict copy as soon as the file changes', async () => {
-    const { editor, fileSystem, changeFile } = await openNote('base');
-    await act(() => editor.appendText(' local'));
+  it.each([true, false])(
+    'goes to a conflict copy at once with autosave=%s',
+    async autosave => {
+      const { editor, fileSystem, changeFile } = await openNote('base', {
+        autosave,
+      });
+      await act(() => editor.appendText(' local'));
 
-    await changeFile('external');
+      await changeFile('external');
 
-    const copyPath = fileSystem
-      .listFilePaths()
-      .find(path => path.includes('(conflict '));
-    expect(fileSystem.getText(copyPath)).toBe('base local');
-    expect(fileSystem.getText(URI)).toBe('external');
-  });
+      const copyPath = fileSystem
+        .listFilePaths()
+        .find(path => path.includes('(conflict '));
+      expect(fileSystem.getText(copyPath)).toBe('base local');
+      expect(fileSystem.getText(URI)).toBe('external');
+    },
+  );
 
   it('is not saved early by an event that changes nothing', async () => {
     const { editor, fileSystem, changeFile } = await openNote('base');
