@@ -2,11 +2,35 @@ import { isolateHistory } from '@codemirror/commands';
 import { EditorSelection } from '@codemirror/state';
 import { EditorView } from '@codemirror/view';
 import type { FindApi, FindDirection } from '../../../src/bridge/findApi';
+import type { TextChange } from '../../../src/text/textChange';
 import { getMatchIndex, hasCurrentMatch, setMatchIndex } from './findState';
 import { MatchIndex } from './MatchIndex';
 import type { Match } from './matchPattern';
 
 const MAX_SUGGESTED_QUERY_LENGTH = 200;
+
+/**
+ * Joins the matches of a line into one change, which makes a frequent query several times cheaper.
+ * No change spans a line break, because the file's own terminator would be lost.
+ */
+function listLineChanges(
+  text: string,
+  matches: Match[],
+  replacement: string,
+): TextChange[] {
+  const changes: TextChange[] = [];
+  for (const { from, to } of matches) {
+    const previous = changes.at(-1);
+    const gap = text.slice(previous?.to, from);
+    if (previous && !gap.includes('\n')) {
+      previous.insert += gap + replacement;
+      previous.to = to;
+    } else {
+      changes.push({ from, to, insert: replacement });
+    }
+  }
+  return changes;
+}
 
 // Transactions here skip the filters: a table's would move the selection off a match, or escape a replacement.
 export function createFindApi(
@@ -36,10 +60,11 @@ export function createFindApi(
     }
   }
 
-  function replaceMatches(matches: Match[], replacement: string): void {
-    const insert = view.state.toText(replacement);
+  function applyChanges(textChanges: TextChange[]): void {
+    const changes = view.state.changes(textChanges);
     view.dispatch({
-      changes: matches.map(({ from, to }) => ({ from, to, insert })),
+      changes,
+      selection: { anchor: changes.mapPos(view.state.selection.main.to) },
       annotations: isolateHistory.of('full'),
       userEvent: 'input.replace',
       filter: false,
@@ -69,19 +94,19 @@ export function createFindApi(
       selectMatchFrom(isSkipping ? to : from, direction);
     },
     replaceMatch: replacement => {
-      const selection = view.state.selection.main;
+      const { from, to } = view.state.selection.main;
       if (hasCurrentMatch(view.state)) {
-        replaceMatches([selection], replacement);
-        selectMatchFrom(selection.from + replacement.length, 'next');
+        applyChanges([{ from, to, insert: replacement }]);
+        selectMatchFrom(from + replacement.length, 'next');
       } else {
-        selectMatchFrom(selection.from, 'next');
+        selectMatchFrom(from, 'next');
       }
     },
     replaceAllMatches: replacement => {
       const { doc } = view.state;
       const matches =
         getMatchIndex(view.state)?.listMatches(doc, 0, doc.length) ?? [];
-      replaceMatches(matches, replacement);
+      applyChanges(listLineChanges(doc.toString(), matches, replacement));
       return matches.length;
     },
   };

@@ -110,6 +110,14 @@ describe('replaceAllMatches', () => {
     expect(editor.text).toBe('$&\\n\n$&\\n');
   });
 
+  it('keeps the text between the matches of a line', () => {
+    const { editor, find } = startFind('a e\u0301 aa.\nb a', 'a');
+
+    find.replaceAllMatches('');
+
+    expect(editor.text).toBe(' e\u0301 .\nb ');
+  });
+
   it('returns the count', () => {
     expect(startFind('a a\na', 'a').find.replaceAllMatches('aa')).toBe(3);
   });
