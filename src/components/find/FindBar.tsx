@@ -143,6 +143,7 @@ export default function FindBar(): ReactElement {
         <TextField
           {...fieldProps}
           label="Replace with"
+          placeholder={isNarrow ? 'Replace' : 'Replace with'}
           value={replacement}
           onChangeText={setReplacement}
           onSubmitEditing={replaceMatch}

@@ -25,5 +25,5 @@ export default function MatchCount(): ReactElement {
 
 const styles = StyleSheet.create({
   // A count in the thousands wraps, and leaves room for the query.
-  count: { maxWidth: '30%', marginRight: space.sm, textAlign: 'right' },
+  count: { maxWidth: '40%', marginRight: space.sm, textAlign: 'right' },
 });
