@@ -1,4 +1,4 @@
-import { countColumn, type Line, type Text } from '@codemirror/state';
+import { countColumn, type Line } from '@codemirror/state';
 
 const MARKDOWN_TAB_SIZE = 4;
 const PREFIX_PATTERN =
