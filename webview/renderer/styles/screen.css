@@ -34,7 +34,7 @@ summary {
 }
 
 /* A wide formula scrolls. Unlike an inline block, a flex box keeps its baseline while it clips. */
-.math-inline.long-formula {
+.long-formula {
   display: inline-flex;
   position: relative;
   max-width: 100%;

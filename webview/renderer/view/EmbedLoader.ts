@@ -85,7 +85,11 @@ export class EmbedLoader {
       logFailure('renderEmbed', error),
     );
     const embed = readEmbed(element);
-    if (embed.type === 'math' && embed.source.length >= LONG_FORMULA_LENGTH) {
+    if (
+      embed.type === 'math' &&
+      !embed.isDisplay &&
+      embed.source.length >= LONG_FORMULA_LENGTH
+    ) {
       element.classList.add('long-formula');
     }
     // A keyboard can scroll a wide block only if the block takes focus.
