@@ -1,16 +1,18 @@
 import {
   autocompletion,
+  CompletionContext,
+  completionStatus,
   insertCompletionText,
+  startCompletion,
   type Completion,
-  type CompletionContext,
   type CompletionResult,
 } from '@codemirror/autocomplete';
 import type { Extension } from '@codemirror/state';
-import type { EditorView } from '@codemirror/view';
+import { EditorView } from '@codemirror/view';
 import type { EditorHostApi } from '../../../src/bridge/editorApi';
 import { findEnclosingNode } from '../markdown/findEnclosingNode';
 
-const OPEN_WIKI_LINK = /\[\[[^[\]|#]*/;
+const OPEN_WIKI_LINK = /\[\[[^[\]|#]*$/;
 const PARTIAL_TARGET = /^[^[\]|#]*$/;
 const REST_OF_LINK = /^[^[\]|#\\]*([^[\]]*)\]\]/;
 const LITERAL_NODES = [
@@ -35,6 +37,23 @@ function applySuggestion(
     insertCompletionText(state, `${label}${suffix}]]`, from, to + rest.length),
   );
 }
+
+/** `activateOnTyping` would cost a query and a second transaction for every keystroke. */
+const completionTrigger = EditorView.updateListener.of(
+  ({ view, state, transactions }) => {
+    if (
+      transactions.some(transaction => transaction.isUserEvent('input.type')) &&
+      completionStatus(state) === null &&
+      new CompletionContext(
+        state,
+        state.selection.main.head,
+        false,
+      ).matchBefore(OPEN_WIKI_LINK)
+    ) {
+      startCompletion(view);
+    }
+  },
+);
 
 /** Suggests note names after `[[`. */
 export function createNoteCompletion(
@@ -63,5 +82,12 @@ export function createNoteCompletion(
     };
   }
 
-  return autocompletion({ override: [suggestNotes], icons: false });
+  return [
+    completionTrigger,
+    autocompletion({
+      override: [suggestNotes],
+      activateOnTyping: false,
+      icons: false,
+    }),
+  ];
 }
