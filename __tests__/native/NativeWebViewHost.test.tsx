@@ -30,6 +30,20 @@ it('has a transparent background', async () => {
   expect(webView).toHaveStyle({ backgroundColor: 'transparent' });
 });
 
+it("turns off the platform's own adjustments of the page", async () => {
+  const { webView } = await renderHost();
+
+  expect(webView.props).toMatchObject(
+    Platform.select({
+      android: { textZoom: 100, minimumFontSize: 1 },
+      ios: {
+        removeIosKeyboardObserver: true,
+        automaticallyAdjustContentInsets: false,
+      },
+    }),
+  );
+});
+
 it('keeps the page from other files and from the network', async () => {
   const { webView } = await renderHost();
 

@@ -13,6 +13,8 @@ const PAGES_URL = getFileUrl(
 const androidProps: WebViewProps = {
   // The app applies the system's font scale itself.
   textZoom: 100,
+  // The default of 8 px would enlarge the 1 px text that hides a table's pipes.
+  minimumFontSize: 1,
   overScrollMode: 'never',
   // A new window would load its URL without asking onShouldStartLoadWithRequest.
   setSupportMultipleWindows: false,
