@@ -12,6 +12,9 @@ import { logFailure } from '../../utils/logFailure';
 import PageView from '../PageView';
 import type { ExportPage } from './useExportPage';
 
+/** Without `inert`, the desktop's iframe would take the sheet's initial focus, and with it the Escape key. */
+const hiddenProps = { 'aria-hidden': true, inert: true };
+
 interface PageThumbnailProps {
   page: ExportPage;
   style: StyleProp<ViewStyle>;
@@ -45,7 +48,7 @@ export default function PageThumbnail({
   }, [dispatch, connection, text]);
 
   return (
-    <View style={[styles.frame, style]}>
+    <View {...hiddenProps} style={[styles.frame, style]}>
       <PageView
         key={reloadCount}
         pageName="export"
