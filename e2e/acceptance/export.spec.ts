@@ -2,8 +2,8 @@ import {
   downloadPdf,
   fillMargins,
   openExportSheet,
-  repeatText,
 } from '../export/exportDriver';
+import { repeatText } from '../export/exportNote';
 import { readPdf } from '../export/readPdf';
 import { expect, test } from '../support/fixtures';
 

@@ -1,12 +1,8 @@
 import { lightPalette } from '../../src/theme/palette';
 import { NOTE_PATH } from '../support/AppDriver';
 import { expect, test } from '../support/fixtures';
-import {
-  exportNote,
-  exportPdf,
-  openExportSheet,
-  repeatText,
-} from './exportDriver';
+import { openExportSheet } from './exportDriver';
+import { exportNote, exportPdf, repeatText } from './exportNote';
 
 const TABLE = '| Fruit |\n| --- |\n| Pear |\n| Apple |\n| Mango |\n';
 

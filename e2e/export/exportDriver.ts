@@ -1,6 +1,5 @@
 import fs from 'node:fs';
 import type { AppDriver } from '../support/AppDriver';
-import { readPdf } from './readPdf';
 
 export function getThumbnail(app: AppDriver) {
   return app.page.frameLocator('iframe[title="First page"]').locator('.paper');
@@ -33,30 +32,4 @@ export async function downloadPdf(app: AppDriver, buttonName = 'Export') {
     fileName: download.suggestedFilename(),
     bytes: new Uint8Array(fs.readFileSync(await download.path())),
   };
-}
-
-export async function exportPdf(app: AppDriver) {
-  return readPdf((await downloadPdf(app)).bytes);
-}
-
-/** Opens a note that holds `text`, and exports it with the default options. */
-export async function exportNote(
-  app: AppDriver,
-  text: string,
-  otherFiles = {},
-) {
-  await app.openNote(text, otherFiles);
-  await openExportSheet(app);
-  return exportPdf(app);
-}
-
-/** Joins the results of `createText` for the numbers 1 to `count`. */
-export function repeatText(
-  count: number,
-  createText: (number: number) => string,
-  separator = '',
-) {
-  return Array.from({ length: count }, (_text, index) =>
-    createText(index + 1),
-  ).join(separator);
 }

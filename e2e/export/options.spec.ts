@@ -1,10 +1,6 @@
 import { expect, test } from '../support/fixtures';
-import {
-  exportPdf,
-  fillMargins,
-  getThumbnail,
-  openExportSheet,
-} from './exportDriver';
+import { fillMargins, getThumbnail, openExportSheet } from './exportDriver';
+import { exportPdf } from './exportNote';
 
 /** Short words fill each line to within a few millimeters of the margin. */
 const DENSE_TEXT = 'i '.repeat(6000);
@@ -96,4 +92,14 @@ test("the thumbnail follows the options and ends where the PDF's first page does
   const [firstPage] = (await exportPdf(app)).pages;
 
   expect(firstPage.text.match(/Paragraph/g)).toHaveLength(visibleCount);
+});
+
+test('Escape closes the sheet', async ({ app, page }) => {
+  await app.openNote('Text');
+  await openExportSheet(app);
+  await expect(getThumbnail(app)).toContainText('Text');
+
+  await page.keyboard.press('Escape');
+
+  await expect(page.getByRole('dialog')).toBeHidden();
 });

@@ -1,5 +1,5 @@
 import { expect, test } from '../support/fixtures';
-import { exportNote, repeatText } from './exportDriver';
+import { exportNote, repeatText } from './exportNote';
 
 const DEFAULT_MARGIN = 15;
 
