@@ -2,7 +2,7 @@ body .cm-editor {
   .cm-tooltip {
     border: 1px solid var(--outlineVariant);
     border-radius: 16px;
-    background: var(--surface);
+    background: var(--surfaceContainerHigh);
     box-shadow: 0 4px 16px rgb(0 0 0 / 16%);
     color: var(--onSurface);
     overflow: hidden;
@@ -48,7 +48,7 @@ body .cm-editor {
   }
 
   .cm-openLink:is(:hover, :active) {
-    background: var(--surfaceContainerLow);
+    background: var(--primaryContainer);
   }
 }
 
