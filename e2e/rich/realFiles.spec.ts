@@ -61,7 +61,11 @@ for (let startIndex = 0; startIndex < FILE_COUNT; startIndex += BATCH_SIZE) {
     const errors = [];
     page.on('pageerror', error => errors.push(error));
     // CodeMirror catches and logs the exceptions of its plugins.
-    page.on('console', message => errors.push(message.text()));
+    page.on('console', message => {
+      if (message.type() === 'error') {
+        errors.push(message.text());
+      }
+    });
     const editor = await connectToEditorPage(page);
 
     for (const snapshot of snapshots) {

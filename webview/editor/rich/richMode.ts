@@ -8,6 +8,18 @@ import { revealedOffset } from './revealedOffset';
 import { tappedCaret } from './tappedCaret';
 import { createDecorationPlugin } from './updatePolicy';
 
+/**
+ * Hidden URLs make lines much shorter than CodeMirror estimates. After a jump it can run out of
+ * measuring passes for the frame, with the viewport unfilled and the scroll target unapplied.
+ */
+const continuedMeasuring = EditorView.updateListener.of(
+  ({ view, viewportMoved }) => {
+    if (viewportMoved) {
+      view.requestMeasure();
+    }
+  },
+);
+
 /** Decorations over the Markdown source. Nothing here changes the text without the user's input. */
 export const richMode: Extension = [
   EditorView.editorAttributes.of({ class: 'cm-rich' }),
@@ -16,6 +28,7 @@ export const richMode: Extension = [
   createDecorationPlugin(({ state, viewport }) =>
     decorateLines(state, viewport).buildSet(),
   ),
+  continuedMeasuring,
   tappedCaret,
   codeHighlighting,
   tableGrid,
