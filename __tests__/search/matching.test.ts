@@ -90,6 +90,14 @@ describe('findTextMatches', () => {
 });
 
 describe('snippets', () => {
+  it('omits inline Markdown around the match', () => {
+    const line = 'A [ferry](Ferry.md) budget *under* **1,000**';
+
+    expect(findMatches(line, 'budget')[0].snippet).toBe(
+      'A ferry budget under 1,000',
+    );
+  });
+
   it('shows a short line without its indentation and list marker', () => {
     expect(findMatches('    - the budget  ', 'budget')[0].snippet).toBe(
       'the budget',

@@ -5,6 +5,14 @@ const SUFFIX_LENGTH = 40;
 // Indentation, and the markers of headings, lists and quotes.
 const BLOCK_MARKERS = /^\s*(?:(?:#+|[-*+>]|\d+[.)])\s+)*/;
 
+// Emphasis and code markers, and the brackets and destination of a link.
+const INLINE_MARKERS =
+  /\*\*|~~|`|\[\[|\]\]|!?\[([^\]]*)\]\([^)]*\)|\*(\w[^*]*\w)\*/g;
+
+function removeInlineMarkers(text: string): string {
+  return text.replace(INLINE_MARKERS, '$1$2');
+}
+
 function getPrefix(line: string, matchStart: number): string {
   if (matchStart <= PREFIX_LENGTH) {
     return line.slice(0, matchStart).replace(BLOCK_MARKERS, '');
@@ -23,5 +31,9 @@ function getSuffix(line: string, matchEnd: number): string {
 
 /** Returns the match at `range` with some of `line` around it, cut between words where there are any. */
 export function createSnippet(line: string, { from, to }: TextRange): string {
-  return getPrefix(line, from) + line.slice(from, to) + getSuffix(line, to);
+  return (
+    removeInlineMarkers(getPrefix(line, from)) +
+    line.slice(from, to) +
+    removeInlineMarkers(getSuffix(line, to))
+  );
 }
