@@ -26,7 +26,10 @@ export interface TouchableProps extends Omit<
 }
 
 // The DOM does not allow `aria-selected` on a button, and Android and iOS have no `aria-current`.
-const currentItemProps = Platform.select<object>({ native: { 'aria-selected': true }, default: { 'aria-current': true } });
+const currentItemProps = Platform.select<object>({
+  native: { 'aria-selected': true },
+  default: { 'aria-current': true },
+});
 
 /** The base of every control: a `Pressable` with pressed, hover, focus and disabled states. */
 export default function Touchable({

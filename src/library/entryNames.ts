@@ -4,11 +4,6 @@ import { encodeUtf8 } from '../text/utf8';
 const MARKDOWN_EXTENSION = /\.(md|markdown)$/i;
 const MAX_NAME_BYTE_COUNT = 255;
 
-const naturalOrder = new Intl.Collator(undefined, {
-  numeric: true,
-  sensitivity: 'base',
-});
-
 export type NameError =
   | 'empty'
   | 'forbiddenCharacter'
@@ -27,10 +22,6 @@ export function isHiddenName(name: string): boolean {
 
 export function isVisibleEntry({ name, kind }: DirectoryEntry): boolean {
   return !isHiddenName(name) && (kind === 'folder' || isMarkdownName(name));
-}
-
-export function compareNames(first: string, second: string): number {
-  return naturalOrder.compare(first, second);
 }
 
 export function removeMarkdownExtension(name: string): string {

@@ -1,4 +1,4 @@
-import { compareNames } from '../library/entryNames';
+import { compareNames } from '../library/naturalOrder';
 import { getEntryName, getParentUri, isWithinUri } from '../utils/uri';
 
 /** Returns `entries` in the order of `rootUris`, then by directory, then by name. */

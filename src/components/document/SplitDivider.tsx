@@ -48,31 +48,34 @@ export default function SplitDivider({
   }
 
   return (
-<>
-{/* On the desktop, an iframe under the pointer would take the rest of the drag. */}
-{isDragging && <View style={styles.pageShield} />}
-    <GestureDetector gesture={dragGesture}>
-      <View
-        accessible
-        tabIndex={0}
-        role="slider"
-        aria-label="Editor size"
-        aria-valuemin={0}
-        aria-valuemax={100}
-        aria-valuenow={Math.round(ratio * 100)}
-        accessibilityActions={[{ name: 'increment' }, { name: 'decrement' }]}
-        onAccessibilityAction={event =>
-          moveByStep(event.nativeEvent.actionName)
-        }
-        onKeyDown={event => moveByStep(event.nativeEvent.key)}
-        style={[
-          styles.target,
-          isSideBySide ? styles.betweenColumns : styles.betweenRows,
-        ]}
-      >
-        <View style={[styles.handle, isSideBySide && styles.verticalHandle]} />
-      </View>
-    </GestureDetector></>
+    <>
+      {/* On the desktop, an iframe under the pointer would take the rest of the drag. */}
+      {isDragging && <View style={styles.pageShield} />}
+      <GestureDetector gesture={dragGesture}>
+        <View
+          accessible
+          tabIndex={0}
+          role="slider"
+          aria-label="Editor size"
+          aria-valuemin={0}
+          aria-valuemax={100}
+          aria-valuenow={Math.round(ratio * 100)}
+          accessibilityActions={[{ name: 'increment' }, { name: 'decrement' }]}
+          onAccessibilityAction={event =>
+            moveByStep(event.nativeEvent.actionName)
+          }
+          onKeyDown={event => moveByStep(event.nativeEvent.key)}
+          style={[
+            styles.target,
+            isSideBySide ? styles.betweenColumns : styles.betweenRows,
+          ]}
+        >
+          <View
+            style={[styles.handle, isSideBySide && styles.verticalHandle]}
+          />
+        </View>
+      </GestureDetector>
+    </>
   );
 }
 

@@ -42,7 +42,10 @@ export function createCountReporter(
       update({ docChanged, selectionSet, changes }) {
         if (docChanged || selectionSet) {
           uncountedChanges = uncountedChanges.composeDesc(changes);
-          timer ??= window.setTimeout(countAndReport, docChanged ? TYPING_INTERVAL_MS : REPORT_DELAY_MS);
+          timer ??= window.setTimeout(
+            countAndReport,
+            docChanged ? TYPING_INTERVAL_MS : REPORT_DELAY_MS,
+          );
         }
       },
       destroy: () => window.clearTimeout(timer),

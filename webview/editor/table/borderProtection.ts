@@ -1,5 +1,6 @@
 import type { EditorSelection, EditorState, Text } from '@codemirror/state';
 import type { TextChange } from '../../../src/text/textChange';
+import { clampNumber } from '../../../src/utils/clampNumber';
 import type { EditedCell } from './cellRepair';
 import { findTable, getRowPrefix, listRows, type Table } from './tableModel';
 import {
@@ -13,10 +14,6 @@ import {
 /** A change that lies inside `cell`, or outside every table if `cell` is absent. */
 export interface SafeChange extends TextChange {
   cell?: EditedCell;
-}
-
-function clampOffset(offset: number, from: number, to: number): number {
-  return Math.max(from, Math.min(offset, to));
 }
 
 function joinLines(text: string): string {
@@ -53,8 +50,8 @@ function splitByCell(
 ): SafeChange[] {
   return listAffectedCells(selection, table, change).map((cell, index) => {
     const end = getEditableEnd(cell, selection.main.head);
-    let from = clampOffset(change.from, cell.textFrom, end);
-    let to = clampOffset(change.to, cell.textFrom, end);
+    let from = clampNumber(change.from, cell.textFrom, end);
+    let to = clampNumber(change.to, cell.textFrom, end);
     if (from < to) {
       from -= isInsideEscapedPipe(doc, from) ? 1 : 0;
       to += isInsideEscapedPipe(doc, to) ? 1 : 0;
@@ -86,7 +83,7 @@ function restrictBelow(table: Table, change: TextChange): SafeChange {
   const followingText = doc.sliceString(to, doc.line(nextLineNumber).to);
   const separatorEnd = isBlankLine(separator.text) ? separator.to : table.to;
   const start = /[^\s>]/.test(followingText) ? separatorEnd + 1 : table.to;
-  return { from: clampOffset(start, change.from, to), to, insert };
+  return { from: clampNumber(start, change.from, to), to, insert };
 }
 
 /** Returns the table at `position` unless `change` replaces it whole, or requotes or indents it whole. */
