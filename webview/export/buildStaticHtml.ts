@@ -10,9 +10,27 @@ import { removeUnusedFonts } from './removeUnusedFonts';
 const CONTENT_SECURITY_POLICY =
   "default-src 'none'; style-src 'unsafe-inline'; font-src data:; img-src data:; base-uri 'none'; form-action 'none'";
 
+/** Returns the blocks that need no layout: they have nothing to fit, and the fonts of an earlier block. */
+function listRedundantChunks(element: HTMLElement): Element[] {
+  const structures = new Set<string>();
+  return [...element.children].filter(chunk => {
+    const structure = [chunk, ...chunk.querySelectorAll('*')]
+      .map(
+        node =>
+          `${node.tagName} ${node.classList.value} ${node.childNodes.length}`,
+      )
+      .join();
+    const isRepeated = structures.has(structure);
+    structures.add(structure);
+    return isRepeated && !chunk.querySelector('table, .katex');
+  });
+}
+
 /** Lays out a copy of `rendering` out of sight, which also loads the fonts that it needs. */
 async function createFittedCopy(rendering: HTMLElement): Promise<HTMLElement> {
   const copy = document.importNode(rendering, true);
+  const redundantChunks = listRedundantChunks(copy);
+  redundantChunks.forEach(chunk => chunk.setAttribute('hidden', ''));
   const container = createElement('div', 'measurement-container', copy);
   document.body.append(container);
   // Reading a size forces the layout that `fonts.ready` depends on.
@@ -20,6 +38,7 @@ async function createFittedCopy(rendering: HTMLElement): Promise<HTMLElement> {
   await document.fonts.ready;
   fitContent(copy, maxHeight);
   container.remove();
+  redundantChunks.forEach(chunk => chunk.removeAttribute('hidden'));
   return copy;
 }
 
