@@ -141,7 +141,7 @@ test('gives the engine no script and no remote resource', async ({ app }) => {
 });
 
 test('inlines only the fonts that the text needs', async ({ app }) => {
-  const html = await captureEngineInput(app, 'Plain text');
+  const html = await captureEngineInput(app, 'Plain\n\nPlain\n\n*Italic*');
 
-  expect(html.match(/@font-face/g)).toHaveLength(1);
+  expect(html.match(/@font-face/g)).toHaveLength(2);
 });

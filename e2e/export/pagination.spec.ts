@@ -13,8 +13,8 @@ test('no page ends with a heading', async ({ app }) => {
     ),
   );
 
-  // The last run is the page number.
-  const lastLines = pages.map(({ runs }) => runs.at(-2).text);
+  // The last line is the page number.
+  const lastLines = pages.map(({ text }) => text.split('\n').at(-2));
   expect(lastLines.length).toBeGreaterThan(5);
   expect(new Set(lastLines)).toEqual(new Set(['Text']));
 });
