@@ -147,6 +147,12 @@ it('prints the PDF by its plain path', async () => {
   });
 });
 
+it('keeps a colon out of the path of the temporary file', async () => {
+  await createNativePdfService().printPdf({ ...file, fileName: '10:30.pdf' });
+
+  expect(listPdfPaths()).toEqual([expect.stringMatching(/\/10-30\.pdf$/)]);
+});
+
 it('deletes its own PDFs, and no others, at the next launch', async () => {
   const otherPath = `${appDirectories.CachesDirectoryPath}/other.pdf`;
   appFiles.set(otherPath, 'AQID');

@@ -77,7 +77,8 @@ export function createNativePdfService(): PdfService {
   }: PdfFile): Promise<string> {
     await cleanup;
     const directory = `${CachesDirectoryPath}/${TEMPORARY_NAME_PREFIX}${nanoid()}`;
-    const filePath = `${directory}/${fileName}`;
+    // On Android, react-native-fs takes everything before a colon for a URI scheme.
+    const filePath = `${directory}/${fileName.replaceAll(':', '-')}`;
     await mkdir(directory);
     await writeAppFile(filePath, bytes);
     return filePath;
