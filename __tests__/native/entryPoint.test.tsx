@@ -7,6 +7,8 @@ import {
   keyCommands,
   systemUi,
 } from '../../test/fakeNativeModules';
+import App from '../../App';
+import { createNativeServices } from '../../src/native/createNativeServices';
 import { SHORTCUTS } from '../../src/shortcuts/shortcutTable';
 import {
   advanceTime,
@@ -19,14 +21,16 @@ const registerComponent = jest.spyOn(AppRegistry, 'registerComponent');
 require('../../index');
 const [componentName, getComponent] = registerComponent.mock.calls[0];
 
-async function launchApp(storedValues = {}) {
+function storeValues(storedValues) {
   asyncStorage.getKeys.mockResolvedValue(Object.keys(storedValues));
   asyncStorage.getValues.mockImplementation(async (_database, keys) =>
     keys.map(key => ({ key, value: JSON.stringify(storedValues[key]) })),
   );
-  keyCommands.onCommand.mockReturnValue({ remove: jest.fn() });
-  const NativeApp = getComponent();
-  await render(<NativeApp />);
+}
+
+/** Uses new services, as a new process does. The registered component keeps its store. */
+async function launchApp() {
+  await render(<App services={createNativeServices()} />);
   await advanceTime();
 }
 
@@ -49,6 +53,8 @@ async function addFolder() {
 
 beforeEach(() => {
   jest.useFakeTimers();
+  storeValues({});
+  keyCommands.onCommand.mockReturnValue({ remove: jest.fn() });
 });
 
 it('registers the component that the native projects start', () => {
@@ -56,7 +62,10 @@ it('registers the component that the native projects start', () => {
 });
 
 it('starts on the empty Library', async () => {
-  await launchApp();
+  const NativeApp = getComponent();
+
+  await render(<NativeApp />);
+  await advanceTime();
 
   expect(screen.getByRole('button', { name: 'Add a folder' })).toBeVisible();
 });
@@ -82,7 +91,9 @@ it('opens a file in the bundled editor page', async () => {
 });
 
 it('stores the theme setting for the next launch', async () => {
-  await launchApp({ settings: { theme: 'dark' } });
+  storeValues({ settings: { theme: 'dark' } });
+
+  await launchApp();
 
   expect(systemUi.setLaunchTheme).toHaveBeenLastCalledWith('dark');
 });
