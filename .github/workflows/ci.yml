@@ -65,7 +65,7 @@ jobs:
         run: ./gradlew :app:assembleRelease -PreactNativeArchitectures=arm64-v8a
       - name: Check that the app contains its pages and fonts
         working-directory: android/app/build/outputs/apk/release
-        run: unzip -t app-release-unsigned.apk assets/pages/editor.html assets/pages/renderer.html assets/fonts/Inter-Regular.ttf
+        run: unzip -t app-release-unsigned.apk assets/pages/{editor,renderer,export}.html assets/fonts/Inter-Regular.ttf
       - name: Check that the release asks for no system permission
         working-directory: android/app/build/outputs/apk/release
         run: |
@@ -103,4 +103,4 @@ jobs:
           CODE_SIGNING_ALLOWED=NO
       - name: Check that the app contains its pages and fonts
         working-directory: ${{ runner.temp }}/DerivedData/Build/Products/Release-iphoneos/Birchmark.app
-        run: ls main.jsbundle pages/editor.html pages/renderer.html Inter-Regular.ttf
+        run: ls main.jsbundle pages/{editor,renderer,export}.html Inter-Regular.ttf
