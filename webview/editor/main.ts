@@ -29,7 +29,7 @@ import './editor.css';
 // SwiftKey is reported to duplicate text through Android's EditContext API.
 Object.assign(EditorView, { EDIT_CONTEXT: false });
 
-function createEditorPage(app: Remote<EditorHostApi>): Partial<EditorPageApi> {
+function createEditorPage(app: Remote<EditorHostApi>): EditorPageApi {
   const view = new EditorView({
     parent: document.body,
     state: createUnloadedState(),
