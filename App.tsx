@@ -19,11 +19,23 @@ interface AppProps {
   services: AppServices;
 }
 
+const storesByServices = new WeakMap<AppServices, Promise<AppStore>>();
+
+/**
+ * Android mounts the app again whenever it recreates the activity. A second store would lose the
+ * open file, and share the recovery cache with the first without sharing its save queue.
+ */
+function getAppStore(services: AppServices): Promise<AppStore> {
+  const store = storesByServices.get(services) ?? createAppStore(services);
+  storesByServices.set(services, store);
+  return store;
+}
+
 export default function App({ services }: AppProps): ReactElement | null {
   const [store, setStore] = useState<AppStore | null>(null);
 
   useEffect(() => {
-    void createAppStore(services).then(setStore);
+    void getAppStore(services).then(setStore);
   }, [services]);
 
   useEffect(() => store?.dispatch(startAppLifecycle()), [store]);

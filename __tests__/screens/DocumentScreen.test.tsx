@@ -1,4 +1,6 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, render, screen } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
+import App from '../../App';
 import { AUTOSAVE_DELAY_MS } from '../../src/document/autosave';
 import { MAX_DOCUMENT_BYTE_COUNT } from '../../src/document/model';
 import { NOTE_URI } from '../../test/launchStore';
@@ -13,6 +15,8 @@ import {
 import { TestDevice } from '../../test/TestDevice';
 
 jest.useFakeTimers();
+// The preset's window gets the wide layout, which has no Back button.
+Dimensions.set({ window: { width: 390, height: 844, scale: 1, fontScale: 1 } });
 
 async function renderNote(content: string | Uint8Array = 'first') {
   const app = await renderApp(
@@ -83,6 +87,19 @@ it('restores unsaved text after the editor page crashes', async () => {
   expect(editor.text).toBe('first edit');
 });
 
+it('keeps the file open when Android recreates the activity', async () => {
+  const { editor, services } = await renderNote();
+  editor.appendText(' edit');
+  await advanceTime();
+  await screen.unmount();
+  editor.snapshot = null;
+
+  await render(<App services={services} />);
+  await advanceTime();
+
+  expect(editor.text).toBe('first edit');
+});
+
 it('renames the file from the header', async () => {
   const { fileSystem } = await renderNote();
 
@@ -107,6 +124,13 @@ describe('after a save error', () => {
   it('names the reason', () => {
     expect(screen.getByRole('alert')).toHaveTextContent(
       "Couldn't save: there is no space left on this device",
+    );
+  });
+
+  it('has TalkBack announce the reason', () => {
+    expect(screen.getByRole('alert')).toHaveProp(
+      'accessibilityLiveRegion',
+      'polite',
     );
   });
 

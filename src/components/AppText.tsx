@@ -16,9 +16,12 @@ export default function AppText({
   ...textProps
 }: AppTextProps): ReactElement {
   const palette = usePalette();
+  const liveRegion = textProps['aria-live'];
   return (
     <Text
       {...textProps}
+      // Unlike `View`, a native `Text` ignores `aria-live`.
+      accessibilityLiveRegion={liveRegion === 'off' ? 'none' : liveRegion}
       style={[typeScale[variant], { color: palette[color] }, style]}
     />
   );

@@ -15,7 +15,8 @@ export default function Spinner({
   return (
     <ActivityIndicator
       role="progressbar"
-      aria-label={label}
+      // A native `ActivityIndicator` ignores `aria-label`.
+      accessibilityLabel={label}
       color={palette.primary}
       size={size}
     />

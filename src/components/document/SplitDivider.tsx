@@ -55,7 +55,8 @@ export default function SplitDivider({
         <View
           accessible
           tabIndex={0}
-          role="slider"
+          // VoiceOver cannot adjust a view with `role="slider"`.
+          accessibilityRole="adjustable"
           aria-label="Editor size"
           aria-valuemin={0}
           aria-valuemax={100}
