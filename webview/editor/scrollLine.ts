@@ -9,7 +9,7 @@ import {
 import { EditorView, ViewPlugin, type ViewUpdate } from '@codemirror/view';
 import type { PageHostApi } from '../../src/bridge/pageApi';
 import { clampNumber } from '../../src/utils/clampNumber';
-import { createLineMapper } from '../renderer/model/lineMapping';
+import { createLineMapper } from '../shared/lineMapping';
 import { getDocumentId, isReload } from './documentSync';
 
 const PARSE_AHEAD_LENGTH = 10_000;

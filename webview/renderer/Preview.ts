@@ -9,7 +9,7 @@ import { createElement } from '../content/createElement';
 import { createImageRenderer } from '../content/image';
 import { findAnchorLine } from './model/anchors';
 import { EMPTY_MODEL, listChunks, updateModel } from './model/documentModel';
-import { createLineMapper, type LineMapper } from './model/lineMapping';
+import { createLineMapper, type LineMapper } from '../shared/lineMapping';
 import { createTaskChange } from './model/taskEdit';
 import {
   createSortChange,

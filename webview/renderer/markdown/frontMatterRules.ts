@@ -1,5 +1,5 @@
 import type { MarkdownIt, StateBlock } from 'markdown-it';
-import { countLineBreaks } from '../model/lines';
+import { countLineBreaks } from '../../shared/lines';
 import { markUnclosed, type ParseEnvironment } from './ParseEnvironment';
 
 const OPENING_FENCE = /^---[ \t]*\n/;

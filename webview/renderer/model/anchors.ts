@@ -4,7 +4,7 @@ import type { Chunk } from './Chunk';
 import { createEnvironment } from './definitions';
 import type { DocumentModel } from './documentModel';
 import { getFootnoteId, getMarkId } from './footnotes';
-import { countLineBreaks } from './lines';
+import { countLineBreaks } from '../../shared/lines';
 
 /** DOMPurify and GitHub put this before a document's own ids, so that none can shadow a global. */
 export const USER_ID_PREFIX = 'user-content-';

@@ -2,7 +2,7 @@ import type { Token } from 'markdown-it';
 import { parseBlockTokens } from '../markdown/markdownParser';
 import type { Boundary } from '../markdown/ParseEnvironment';
 import { joinHtmlSpans } from './htmlSpans';
-import { countLineBreaks } from './lines';
+import { countLineBreaks } from '../../shared/lines';
 
 export interface LineRange {
   line: number;

@@ -1,5 +1,5 @@
 import type { TextChange } from '../../../src/text/textChange';
-import { getLineOffset } from './lines';
+import { getLineOffset } from '../../shared/lines';
 
 const TEXT_BEFORE_TASK_STATE = /^[^\n]*?\[(?=[ xX]\])/;
 

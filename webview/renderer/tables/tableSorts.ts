@@ -1,8 +1,8 @@
 import type { TableSortState } from '../../../src/bridge/rendererApi';
 import type { TextChange } from '../../../src/text/textChange';
 import type { DocumentModel } from '../model/documentModel';
-import type { LineMapper } from '../model/lineMapping';
-import { getLineOffset } from '../model/lines';
+import type { LineMapper } from '../../shared/lineMapping';
+import { getLineOffset } from '../../shared/lines';
 import { listColumnTitles, sortTableRows, type Table } from './sortTableRows';
 
 // A list of sorts is in the order of the user's taps, so its last entry is the one to offer for saving.

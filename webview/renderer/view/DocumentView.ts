@@ -1,6 +1,6 @@
 import type { ImageRenderer } from '../../content/image';
 import type { Chunk } from '../model/Chunk';
-import type { LineMapper } from '../model/lineMapping';
+import type { LineMapper } from '../../shared/lineMapping';
 import { assignGroups } from './assignGroups';
 import type { ChunkGroup } from './ChunkGroup';
 import { EmbedLoader } from './EmbedLoader';

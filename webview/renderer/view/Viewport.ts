@@ -1,5 +1,5 @@
 import { clampNumber } from '../../../src/utils/clampNumber';
-import type { LineMapper } from '../model/lineMapping';
+import type { LineMapper } from '../../shared/lineMapping';
 import type { DocumentView } from './DocumentView';
 
 /** The reading position is this far below the top edge. It equals the page's top padding. */

@@ -1,5 +1,5 @@
 import type { Chunk } from '../model/Chunk';
-import type { LineMapper } from '../model/lineMapping';
+import type { LineMapper } from '../../shared/lineMapping';
 import { ChunkGroup } from './ChunkGroup';
 
 /** The cost of rendering a chunk is about that of this many more characters. */

@@ -1,5 +1,5 @@
 import { clampNumber } from '../../../src/utils/clampNumber';
-import { countLineBreaks } from '../model/lines';
+import { countLineBreaks } from '../../shared/lines';
 import type { ChunkGroup } from './ChunkGroup';
 
 /** A source line and its distance from the top of the viewport. */

@@ -3,7 +3,7 @@ import {
   EMPTY_MODEL,
   updateModel,
 } from '../../../../webview/renderer/model/documentModel';
-import { createLineMapper } from '../../../../webview/renderer/model/lineMapping';
+import { createLineMapper } from '../../../../webview/shared/lineMapping';
 import {
   createSortChange,
   mapSorts,

@@ -5,7 +5,7 @@ import {
   listChunks,
   updateModel,
 } from '../../../../webview/renderer/model/documentModel';
-import { createLineMapper } from '../../../../webview/renderer/model/lineMapping';
+import { createLineMapper } from '../../../../webview/shared/lineMapping';
 import { parseBlocks } from '../../../../webview/renderer/model/parseBlocks';
 import { parseBlockTokens } from '../../../../webview/renderer/markdown/markdownParser';
 import { DocumentView } from '../../../../webview/renderer/view/DocumentView';

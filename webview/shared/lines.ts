@@ -1,4 +1,4 @@
-// Every line index in the renderer is 0-based. Only the bridge's scroll lines are 1-based.
+// Line indexes are 0-based, here and in the renderer. Only the bridge's scroll lines are 1-based.
 
 export function countLineBreaks(text: string): number {
   let count = 0;

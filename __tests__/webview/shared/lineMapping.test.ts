@@ -1,4 +1,4 @@
-import { createLineMapper } from '../../../../webview/renderer/model/lineMapping';
+import { createLineMapper } from '../../../webview/shared/lineMapping';
 
 const TEXT = 'one\ntwo\nthree\nfour\n';
 
