@@ -5,11 +5,15 @@ import {
   userEvent,
   within,
 } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 import App from '../App';
 import type { TestDevice } from './TestDevice';
 
 // Longer than a modal's closing and opening animations, and shorter than the autosave delay.
 const SETTLE_TIME_MS = 250;
+
+// The preset's window is wide enough for the tablet layout.
+Dimensions.set({ window: { width: 390, height: 844, scale: 1, fontScale: 1 } });
 
 export async function advanceTime(durationMs = SETTLE_TIME_MS) {
   await act(() => jest.advanceTimersByTimeAsync(durationMs));
