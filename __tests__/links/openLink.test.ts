@@ -3,7 +3,7 @@ import { navigateBack } from '../../src/document/openDocument';
 import { selectActiveUri } from '../../src/document/selectors';
 import { listNoteSuggestions } from '../../src/links/noteSuggestions';
 import { createLinkedNote, openLink } from '../../src/links/openLink';
-import { relaunchStore } from '../../test/launchStore';
+import { advanceTimers, relaunchStore } from '../../test/launchStore';
 import { TestDevice } from '../../test/TestDevice';
 
 const SOURCE_URI = 'Notes/Travel/trip.md';
@@ -112,4 +112,22 @@ it('suggests a path only for a name that is not unique', async () => {
   expect(suggestions.map(({ target }) => target)).toEqual(
     expect.arrayContaining(['Old trip', '/Plan', 'Travel/Plan']),
   );
+});
+
+it('opens a note under its name on disk when the file system ignores letter case', async () => {
+  app.fileSystem.isCaseInsensitive = true;
+
+  await followLink('wiki', 'archive/inbox');
+
+  expect(selectActiveUri(app.store.getState())).toBe('Notes/Archive/Inbox.md');
+});
+
+it('drops a link that resolves after the user has left the file', async () => {
+  app.fileSystem.latenciesMs.hasEntry = 1000;
+  app.store.dispatch(openLink({ syntax: 'wiki', target: 'Plan' }));
+
+  await app.runThunk(navigateBack());
+  await advanceTimers(1000);
+
+  expect(selectActiveUri(app.store.getState())).toBeNull();
 });

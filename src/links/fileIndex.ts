@@ -2,7 +2,7 @@ import pLimit from 'p-limit';
 import { getNameKey, isHiddenName } from '../library/entryNames';
 import type { FileAccess } from '../library/fileAccess';
 import type { FileNode } from '../library/model';
-import { getEntryName, getParentUri, isRootUri } from '../utils/uri';
+import { getEntryName, getParentUri, isRootUri, joinUri } from '../utils/uri';
 
 const LISTING_LIFETIME_MS = 5000;
 const MAX_CONCURRENT_LISTINGS = 8;
@@ -19,17 +19,30 @@ export class FileIndex {
 
   constructor(private readonly files: FileAccess) {}
 
-  /** Returns the URI on disk of `uri`, whose names can differ in Unicode form or letter case. */
+  /** Returns a URI under which the entry can be read, or null if it does not exist. */
   async findEntry(uri: string): Promise<string | null> {
     if (isRootUri(uri) || (await this.files.hasEntry(uri))) {
       return uri;
     }
-    const parentUri = await this.findEntry(getParentUri(uri));
-    const siblings = parentUri ? await this.listDirectory(parentUri) : [];
-    const nameKey = getNameKey(getEntryName(uri));
-    return (
-      siblings.find(node => getNameKey(node.name) === nameKey)?.uri ?? null
-    );
+    const listedUri = await this.getListedUri(uri);
+    return listedUri !== uri && (await this.files.hasEntry(listedUri))
+      ? listedUri
+      : null;
+  }
+
+  /** Returns `uri` with each name in the Unicode form and letter case that its directory lists. */
+  async getListedUri(uri: string): Promise<string> {
+    if (isRootUri(uri)) {
+      return uri;
+    }
+    const parentUri = await this.getListedUri(getParentUri(uri));
+    const siblings = await this.listDirectory(parentUri);
+    const name = getEntryName(uri);
+    const nameKey = getNameKey(name);
+    const listedNode =
+      siblings.find(node => node.name === name) ??
+      siblings.find(node => getNameKey(node.name) === nameKey);
+    return listedNode?.uri ?? joinUri(parentUri, name);
   }
 
   /** Returns the files below `directoryUri` that are not hidden, least nested first. */

@@ -16,6 +16,7 @@ import { modalOpened } from '../store/modalSlice';
 import { snackbarShown } from '../store/snackbarSlice';
 import type { AppThunk, AsyncAppThunk } from '../store/types';
 import { getEntryName, getParentUri, splitUri } from '../utils/uri';
+import type { FileIndex } from './fileIndex';
 import { findLinkedFile } from './findLinkedFile';
 import {
   isOpenableUrl,
@@ -31,6 +32,18 @@ function listNotePaths(path: string): string[] {
   return isMarkdownName(path)
     ? [path]
     : [`${path}.md`, `${path}.markdown`, path];
+}
+
+async function findLinkedNote(
+  fileIndex: FileIndex,
+  documentUri: string,
+  syntax: LinkReference['syntax'],
+  paths: string[],
+): Promise<string | null> {
+  const notePaths = paths.flatMap(listNotePaths);
+  const uri = await findLinkedFile(fileIndex, documentUri, syntax, notePaths);
+  // A file system can accept any letter case, but recovery records and history are keyed by the listed name.
+  return uri && fileIndex.getListedUri(uri);
 }
 
 function offerMissingNote(documentUri: string, path: string): AppThunk {
@@ -63,13 +76,11 @@ function openLocalTarget(
     }
     const path = paths.find(isMarkdownName) ?? paths[0];
     const uri = path
-      ? await findLinkedFile(
-          fileIndex,
-          documentUri,
-          syntax,
-          paths.flatMap(listNotePaths),
-        )
+      ? await findLinkedNote(fileIndex, documentUri, syntax, paths)
       : documentUri;
+    if (selectActiveUri(getState()) !== documentUri) {
+      return;
+    }
 
     if (uri && isMarkdownName(uri)) {
       await dispatch(
