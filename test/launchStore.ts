@@ -32,16 +32,13 @@ export async function setAppState(status: 'active' | 'background') {
   await advanceTimers();
 }
 
-/** Runs the real store without any screen, connected to a fake editor page. Needs fake timers. */
-export async function launchStore(
-  device: TestDevice,
-  { serviceOverrides = {}, bridgeLatencyMs = 0 } = {},
-) {
-  const launch = device.createLaunch(serviceOverrides);
-  const { editor } = launch;
-  const store = await createAppStore(launch.services);
+/** Returns a function that disconnects the page and drops the messages in flight. */
+function connectPage(store, editor, bridgeLatencyMs: number) {
+  let isConnected = true;
   const deliverMessage = receive =>
-    bridgeLatencyMs ? setTimeout(receive, bridgeLatencyMs) : receive();
+    bridgeLatencyMs
+      ? setTimeout(() => isConnected && receive(), bridgeLatencyMs)
+      : receive();
 
   const bridge = createBridge(
     createEditorHost(store.dispatch),
@@ -54,6 +51,22 @@ export async function launchStore(
       deliverMessage(() => bridge.receiveMessage(message));
     }
   });
+  return () => {
+    isConnected = false;
+    bridge.close();
+    store.dispatch(connectEditor(null));
+  };
+}
+
+/** Runs the real store without any screen, connected to a fake editor page. Needs fake timers. */
+export async function launchStore(
+  device: TestDevice,
+  { serviceOverrides = {}, bridgeLatencyMs = 0 } = {},
+) {
+  const launch = device.createLaunch(serviceOverrides);
+  const { editor } = launch;
+  const store = await createAppStore(launch.services);
+  let disconnectPage = connectPage(store, editor, bridgeLatencyMs);
   AppState.currentState = 'active';
   store.dispatch(startAppLifecycle());
   await advanceTimers();
@@ -66,6 +79,12 @@ export async function launchStore(
       const result = store.dispatch(thunk);
       await advanceTimers();
       return result;
+    },
+    /** Replaces the editor page by an empty one, as `PageView` does after a crash. */
+    crashEditor() {
+      disconnectPage();
+      editor.snapshot = null;
+      disconnectPage = connectPage(store, editor, bridgeLatencyMs);
     },
     async typeAndAutosave(text: string) {
       editor.appendText(text);

@@ -58,3 +58,15 @@ it('reports a file that has vanished', async () => {
 
   expect(store.getState().document.loadError).toEqual({ code: 'notFound' });
 });
+
+it('reloads although the system killed the editor page in the background', async () => {
+  const { crashEditor, editor, fileSystem } = await openTestDocument('first');
+  fileSystem.simulateExternalWrite(NOTE_URI, 'external');
+  editor.app.receiveMessage = jest.fn();
+  await setAppState('active');
+
+  crashEditor();
+  await advanceTimers();
+
+  expect(editor.text).toBe('external');
+});

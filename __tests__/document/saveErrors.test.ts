@@ -122,6 +122,26 @@ describe('a stalled write', () => {
 
     expect(app.editor.text).toBe('other');
   });
+
+  it('does not delay returning to the unsaved text', async () => {
+    await app.runThunk(openDocument('Notes/other.md'));
+
+    app.store.dispatch(openDocument(NOTE_URI));
+    await advanceTimers();
+
+    expect(app.editor.text).toBe('first edit');
+  });
+
+  it('does not delay opening a copy of the text', async () => {
+    app.fileSystem.latenciesMs = {};
+    app.store.dispatch(saveAsCopy('Notes'));
+    await advanceTimers();
+
+    app.store.dispatch(openDocument('Notes/note (copy).md'));
+    await advanceTimers();
+
+    expect(app.editor.text).toBe('first edit');
+  });
 });
 
 describe('Save as copy', () => {

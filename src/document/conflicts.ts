@@ -4,13 +4,13 @@ import { refreshDirectory } from '../library/listings';
 import { snackbarShown } from '../store/snackbarSlice';
 import type { AsyncAppThunk } from '../store/types';
 import { serializeContent } from '../text/textCodec';
-import { encodeUtf8, isEncodingOf } from '../text/utf8';
+import { encodeUtf8 } from '../text/utf8';
 import { getEntryName, getParentUri } from '../utils/uri';
 import { getConflictCopyName } from './copyNames';
 import { documentActions } from './documentSlice';
 import { reloadDocument } from './editorSync';
 import { type OpenDocument } from './model';
-import { decodeDocumentFile, readBytesOrNull } from './readDocumentFile';
+import { decodeDocumentFile, hasContent } from './readDocumentFile';
 import { selectActiveUri, selectReservedNames } from './selectors';
 
 /** Returns the copy from the previous save, if nothing else has changed it since. */
@@ -18,11 +18,8 @@ async function findReusableCopy(
   files: FileAccess,
   { conflictCopy }: OpenDocument,
 ): Promise<string | null> {
-  if (!conflictCopy) {
-    return null;
-  }
-  const bytes = await readBytesOrNull(files, conflictCopy.uri);
-  return bytes && isEncodingOf(bytes, conflictCopy.content)
+  return conflictCopy &&
+    (await hasContent(files, conflictCopy.uri, conflictCopy.content))
     ? conflictCopy.uri
     : null;
 }

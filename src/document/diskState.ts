@@ -23,6 +23,19 @@ function isInterruptedWrite(
   );
 }
 
+/** Returns whether the app's own interrupted write left the file with neither the base nor the attempted content. */
+export function isDamagedByWrite(
+  diskBytes: Uint8Array,
+  { base, attemptedContent }: TextBuffer,
+): boolean {
+  return (
+    attemptedContent !== null &&
+    isInterruptedWrite(diskBytes, attemptedContent) &&
+    !isEncodingOf(diskBytes, attemptedContent) &&
+    !isEncodingOf(diskBytes, serializeContent(base))
+  );
+}
+
 /** Compares content only: providers report null, coarse or preserved modification times. */
 export function getDiskState(
   diskBytes: Uint8Array,

@@ -58,6 +58,15 @@ function findDocument(
   return state.documents.find(document => document.documentId === documentId);
 }
 
+function addDocument(state: DocumentState, document: OpenDocument): void {
+  if (!findDocument(state, document.documentId)) {
+    state.documents.push(document);
+  }
+  state.recoverableUris = state.recoverableUris.filter(
+    uri => uri !== document.uri,
+  );
+}
+
 function updateDocument(
   state: DocumentState,
   documentId: string,
@@ -99,14 +108,12 @@ export const documentSlice = createSlice({
         payload: { document },
       }: PayloadAction<{ document: OpenDocument; prefs: FileViewPrefs }>,
     ) {
-      if (!findDocument(state, document.documentId)) {
-        state.documents.push(document);
-      }
+      addDocument(state, document);
       state.activeDocumentId = document.documentId;
       state.loadError = null;
-      state.recoverableUris = state.recoverableUris.filter(
-        uri => uri !== document.uri,
-      );
+    },
+    documentRecovered(state, { payload }: PayloadAction<OpenDocument>) {
+      addDocument(state, payload);
     },
     documentLoadFailed(state, { payload }: PayloadAction<LoadError>) {
       state.loadError = payload;
@@ -227,6 +234,9 @@ export const documentSlice = createSlice({
       updateDocument(state, payload.documentId, { isRecovered: false });
     },
     editsDiscarded(state, { payload: uri }: PayloadAction<string>) {
+      if (state.activeUri === uri) {
+        state.activeDocumentId = null;
+      }
       state.documents = state.documents.filter(
         document => document.uri !== uri,
       );

@@ -1,5 +1,6 @@
 import pTimeout from 'p-timeout';
 import type { DocumentEdit } from '../bridge/pageApi';
+import { requestEditor } from '../editor/editorCalls';
 import type { AppThunk, AsyncAppThunk } from '../store/types';
 import type { FormattedText } from '../text/textCodec';
 import { diffTexts } from '../text/textDiff';
@@ -8,7 +9,7 @@ import { documentActions } from './documentSlice';
 import { isLoadError, type LoadError, type OpenDocument } from './model';
 import { selectActiveDocument, selectDocument } from './selectors';
 
-const FLUSH_TIMEOUT_MS = 2000;
+const EDITOR_TIMEOUT_MS = 2000;
 
 function pullEditorText(): AsyncAppThunk {
   return async (dispatch, getState, { pages }) => {
@@ -35,12 +36,21 @@ function pullEditorText(): AsyncAppThunk {
   };
 }
 
-/** Resolves when the store has every edit that the editor has made, or after `FLUSH_TIMEOUT_MS`. */
+/** Resolves when the store has every edit that the editor has made, or after `EDITOR_TIMEOUT_MS`. */
 export function flushEditor(): AsyncAppThunk {
   return dispatch =>
     pTimeout(dispatch(pullEditorText()), {
-      milliseconds: FLUSH_TIMEOUT_MS,
+      milliseconds: EDITOR_TIMEOUT_MS,
     }).catch((error: unknown) => logFailure('flushEditor', error));
+}
+
+/** Ends input to a closed document. Resolves when its last edit has arrived, or after `EDITOR_TIMEOUT_MS`. */
+export function unloadDocument(documentId: string): AsyncAppThunk {
+  return async dispatch => {
+    await pTimeout(dispatch(requestEditor('unloadDocument', documentId)), {
+      milliseconds: EDITOR_TIMEOUT_MS,
+    }).catch((error: unknown) => logFailure('unloadDocument', error));
+  };
 }
 
 /** Applies an edit that the editor reported. After a revision gap it requests the whole text. */
@@ -73,9 +83,14 @@ export function reloadDocument(
     };
     const text = isLoadError(file) ? null : file.text;
     // The editor is asked about a closed document too, because its last edit can still be in flight.
-    const isAccepted = await pages.editor
+    const { editor } = pages;
+    const isAccepted = await editor
       ?.request('reloadDocument', version, text)
       .catch(() => false);
+    if (pages.editor !== editor) {
+      // The page crashed, and its replacement starts from the old text.
+      return dispatch(reloadDocument(document, file));
+    }
     const isActive =
       getState().document.activeDocumentId === version.documentId;
     const isEdited =

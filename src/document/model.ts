@@ -1,3 +1,4 @@
+import { nanoid } from '@reduxjs/toolkit';
 import type { LineRange } from '../bridge/editorApi';
 import type { DocumentVersion } from '../bridge/pageApi';
 import type { FileErrorCode } from '../services/FileError';
@@ -46,6 +47,23 @@ export type OpenTarget =
 
 export function createCleanBuffer(file: FormattedText): TextBuffer {
   return { ...file, base: file, attemptedContent: null };
+}
+
+export function createDocument(
+  uri: string,
+  buffer: TextBuffer,
+  isRecovered: boolean,
+): OpenDocument {
+  return {
+    ...buffer,
+    uri,
+    documentId: nanoid(),
+    revision: 0,
+    isSaving: false,
+    lastError: null,
+    isRecovered,
+    conflictCopy: null,
+  };
 }
 
 export function isDirty(buffer: TextBuffer): boolean {

@@ -1,34 +1,19 @@
 import type { UnknownAction } from '@reduxjs/toolkit';
-import type { AsyncAppThunk } from '../store/types';
+import type { AppThunk, AsyncAppThunk } from '../store/types';
 import { documentActions } from './documentSlice';
-import { flushEditor } from './editorSync';
+import { flushEditor, unloadDocument } from './editorSync';
 import { loadActiveDocument } from './loadDocument';
 import { isDirty, type OpenDocument, type OpenTarget } from './model';
 import { saveDocument } from './saveDocument';
 import { selectActiveDocument } from './selectors';
 import { resolveUnsavedChanges } from './unsavedChanges';
 
-/** Queues the last steps of a document that is no longer active, ahead of any later open of its file. */
-function releaseDocument({
-  documentId,
-  uri,
-  conflictCopy,
-}: OpenDocument): AsyncAppThunk {
-  return async (dispatch, _getState, { fileQueue, pages }) => {
-    // The last save can still update the conflict copy, which the user may open next.
-    const uris = conflictCopy ? [uri, conflictCopy.uri] : [uri];
-    // The request rejects if the page unmounts first, which also ends its input.
-    const unloading = Promise.allSettled([
-      pages.editor?.request('unloadDocument', documentId),
-    ]);
-
-    await Promise.all([
-      fileQueue.enqueueTask(uris, () => unloading),
-      dispatch(saveDocument(documentId)),
-      fileQueue.enqueueTask(uris, () =>
-        dispatch(documentActions.documentReleased({ documentId })),
-      ),
-    ]);
+/** Queues the last save of a document that is no longer active, ahead of any later read of its file. */
+function saveClosedDocument({ documentId, uri }: OpenDocument): AppThunk {
+  return (dispatch, _getState, { fileQueue }) => {
+    const unloading = dispatch(unloadDocument(documentId));
+    void fileQueue.enqueueTask([uri], () => unloading);
+    void dispatch(saveDocument(documentId));
   };
 }
 
@@ -51,7 +36,7 @@ function leaveActiveDocument(
     }
     dispatch(action);
     if (isLeaving) {
-      void dispatch(releaseDocument(document));
+      dispatch(saveClosedDocument(document));
     }
     return true;
   };

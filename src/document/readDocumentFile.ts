@@ -1,7 +1,7 @@
 import type { FileAccess } from '../library/fileAccess';
 import { getFileErrorCode } from '../services/FileError';
 import { parseContent, type FormattedText } from '../text/textCodec';
-import { decodeUtf8 } from '../text/utf8';
+import { decodeUtf8, isEncodingOf } from '../text/utf8';
 import { MAX_DOCUMENT_BYTE_COUNT, type LoadError } from './model';
 
 export function decodeDocumentFile(
@@ -35,4 +35,14 @@ export function readBytesOrNull(
   uri: string,
 ): Promise<Uint8Array | null> {
   return files.readFile(uri, MAX_DOCUMENT_BYTE_COUNT).catch(() => null);
+}
+
+/** Resolves to false also if the file cannot be read. */
+export async function hasContent(
+  files: FileAccess,
+  uri: string,
+  content: string,
+): Promise<boolean> {
+  const bytes = await readBytesOrNull(files, uri);
+  return bytes !== null && isEncodingOf(bytes, content);
 }

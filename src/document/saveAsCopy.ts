@@ -6,26 +6,46 @@ import { snackbarShown } from '../store/snackbarSlice';
 import type { AsyncAppThunk } from '../store/types';
 import { serializeContent } from '../text/textCodec';
 import { encodeUtf8 } from '../text/utf8';
+import { logFailure } from '../utils/logFailure';
 import { getEntryName } from '../utils/uri';
 import { getCopyName } from './copyNames';
 import { documentActions } from './documentSlice';
 import { flushEditor } from './editorSync';
 import { isDirty, type OpenDocument } from './model';
+import { hasContent } from './readDocumentFile';
 import { updateRecovery } from './recovery';
 import { saveDocument } from './saveDocument';
 import {
   selectActiveDocument,
+  selectActiveUri,
   selectDocument,
+  selectDocumentByUri,
   selectReservedNames,
 } from './selectors';
+import { repairFile } from './writeDocument';
 
-/** Points the document at the file that holds `copied`, unless its own file has been saved meanwhile. */
+/**
+ * Points the document at the file that holds `copied`. This can wait long for a stalled write, so it does
+ * nothing if the original has been saved by then, or the copy has been opened, changed or moved.
+ */
 function continueInCopy(copied: OpenDocument, copyUri: string): AsyncAppThunk {
-  return (dispatch, getState, { fileQueue }) =>
-    fileQueue.enqueueTask([copied.uri, copyUri], async () => {
-      const { documentId, text, format } = copied;
+  return (dispatch, getState, { files, fileQueue }) => {
+    const { documentId, text, format } = copied;
+    const { uri } = selectDocument(getState(), documentId) ?? copied;
+
+    return fileQueue.enqueueTask([uri], async () => {
       const current = selectDocument(getState(), documentId);
-      if (current && isDirty(current)) {
+      if (!current || !isDirty(current)) {
+        return;
+      }
+      await dispatch(repairFile(current)).catch((error: unknown) =>
+        logFailure('repairFile', error),
+      );
+      const isCopyUnused =
+        (await hasContent(files, copyUri, serializeContent(copied))) &&
+        selectActiveUri(getState()) !== copyUri &&
+        !selectDocumentByUri(getState(), copyUri);
+      if (isCopyUnused) {
         fileQueue.followRename({ oldUri: current.uri, newUri: copyUri });
         dispatch(
           documentActions.saveSucceeded({
@@ -38,6 +58,7 @@ function continueInCopy(copied: OpenDocument, copyUri: string): AsyncAppThunk {
         await dispatch(updateRecovery(current.uri));
       }
     });
+  };
 }
 
 /**

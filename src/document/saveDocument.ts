@@ -7,7 +7,7 @@ import { getEntryName, splitUri } from '../utils/uri';
 import { keepBothVersions } from './conflicts';
 import { getDiskState } from './diskState';
 import { documentActions } from './documentSlice';
-import { flushEditor } from './editorSync';
+import { flushEditor, unloadDocument } from './editorSync';
 import { isDirty, MAX_DOCUMENT_BYTE_COUNT, type OpenDocument } from './model';
 import { readBytesOrNull } from './readDocumentFile';
 import { updateRecovery } from './recovery';
@@ -106,25 +106,37 @@ function runSave(document: OpenDocument, trigger: SaveTrigger): AsyncAppThunk {
   };
 }
 
+/** Drops a closed document without unsaved edits, so that opening its file reads the disk. */
+function releaseDocument(documentId: string): AsyncAppThunk {
+  return async (dispatch, getState) => {
+    if (getState().document.activeDocumentId !== documentId) {
+      await dispatch(unloadDocument(documentId));
+      dispatch(documentActions.documentReleased({ documentId }));
+    }
+  };
+}
+
 /** Saves the text that the document has when the save leaves the queue. It never rejects. */
 export function saveDocument(
   documentId: string,
   trigger: SaveTrigger = 'automatic',
 ): AsyncAppThunk {
   return async (dispatch, getState, { fileQueue }) => {
-    const uri = selectDocument(getState(), documentId)?.uri;
+    const { uri, conflictCopy } = selectDocument(getState(), documentId) ?? {};
     if (!uri) {
       return;
     }
     // Outside the queue, so that a stalled write cannot keep later edits from the recovery cache.
     void dispatch(updateRecovery(uri));
 
-    await fileQueue.enqueueTask([uri], async () => {
+    const uris = conflictCopy ? [uri, conflictCopy.uri] : [uri];
+    await fileQueue.enqueueTask(uris, async () => {
       const document = selectDocument(getState(), documentId);
       if (document) {
         await dispatch(updateRecovery(document.uri));
         await dispatch(runSave(document, trigger));
         await dispatch(updateRecovery(document.uri));
+        await dispatch(releaseDocument(documentId));
       }
     });
   };
@@ -143,9 +155,8 @@ export function saveActiveDocument(): AsyncAppThunk {
 
 export function saveAllDocuments(): AsyncAppThunk {
   return async (dispatch, getState) => {
-    const dirtyDocuments = getState().document.documents.filter(isDirty);
     await Promise.all(
-      dirtyDocuments.map(({ documentId }) =>
+      getState().document.documents.map(({ documentId }) =>
         dispatch(saveDocument(documentId)),
       ),
     );

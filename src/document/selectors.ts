@@ -19,6 +19,13 @@ export function selectDocument(
   );
 }
 
+export function selectDocumentByUri(
+  state: RootState,
+  uri: string,
+): OpenDocument | undefined {
+  return state.document.documents.find(document => document.uri === uri);
+}
+
 export function selectActiveDocument(
   state: RootState,
 ): OpenDocument | undefined {
@@ -66,11 +73,14 @@ export function selectSaveState(state: RootState): SaveState | null {
 /** Returns the closed files whose edits wait for the user, because no save is about to write them. */
 export function selectUnsavedUris(state: RootState): string[] {
   const { documents, recoverableUris, activeDocumentId } = state.document;
-  const failedDocuments = documents.filter(
-    ({ documentId, lastError }) =>
-      lastError !== null && documentId !== activeDocumentId,
+  const unsavedDocuments = documents.filter(
+    document =>
+      document.documentId !== activeDocumentId &&
+      (state.settings.autosave
+        ? document.lastError !== null
+        : isDirty(document)),
   );
-  return [...failedDocuments.map(({ uri }) => uri), ...recoverableUris];
+  return [...unsavedDocuments.map(({ uri }) => uri), ...recoverableUris];
 }
 
 /** Returns whether the file at `entryUri`, or any file below it, has edits that are not on disk. */

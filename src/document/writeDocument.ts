@@ -7,7 +7,7 @@ import { serializeContent } from '../text/textCodec';
 import { encodeUtf8 } from '../text/utf8';
 import { logFailure } from '../utils/logFailure';
 import { getParentUri } from '../utils/uri';
-import { getDiskState } from './diskState';
+import { getDiskState, isDamagedByWrite } from './diskState';
 import { documentActions } from './documentSlice';
 import { MAX_DOCUMENT_BYTE_COUNT, type OpenDocument } from './model';
 import { readBytesOrNull } from './readDocumentFile';
@@ -86,6 +86,27 @@ export function writeDocument(
       throw error;
     } finally {
       clearTimeout(timer);
+    }
+  };
+}
+
+/**
+ * Writes the base back over an interrupted write that no save is going to complete.
+ * Until then, the buffer and its recovery record are the only copy of the saved text.
+ */
+export function repairFile(document: OpenDocument): AsyncAppThunk {
+  return async (dispatch, _getState, { files }) => {
+    if (document.attemptedContent === null) {
+      return;
+    }
+    const diskBytes = await readBytesOrNull(files, document.uri);
+    if (diskBytes && isDamagedByWrite(diskBytes, document)) {
+      await dispatch(
+        writeDocument(
+          { ...document, ...document.base },
+          { isFileMissing: false },
+        ),
+      );
     }
   };
 }
