@@ -58,3 +58,28 @@ it.each([
 
   expect(await app.runThunk(listDeletedFiles())).toHaveLength(expectedCount);
 });
+
+describe('a note that cannot be opened', () => {
+  const entry = { uri: 'Notes/old.md', name: 'old.md', kind: 'file' };
+  const latin1Bytes = Uint8Array.of(0x63, 0x61, 0x66, 0xe9);
+  beforeEach(() =>
+    app.fileSystem.simulateExternalWrite(entry.uri, latin1Bytes),
+  );
+
+  it('is restored although it is not UTF-8', async () => {
+    await app.runThunk(deleteEntry(entry));
+    const [deletedFile] = await app.runThunk(listDeletedFiles());
+
+    await app.runThunk(restoreDeletedFile(deletedFile));
+
+    expect(app.fileSystem.getBytes(entry.uri)).toEqual(latin1Bytes);
+  });
+
+  it('is not deleted while reading it times out', async () => {
+    app.fileSystem.faults.readFile = { code: 'timeout' };
+
+    await app.runThunk(deleteEntry(entry));
+
+    expect(app.fileSystem.listFilePaths()).toContain(entry.uri);
+  });
+});

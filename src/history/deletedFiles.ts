@@ -26,7 +26,8 @@ export function restoreDeletedFile(snapshot: FileSnapshot): AsyncAppThunk {
     const fileName = getEntryName(snapshot.uri);
     const stem = removeMarkdownExtension(fileName);
     try {
-      const bytes = encodeUtf8(await historyStore.readContent(snapshot));
+      const content = await historyStore.readContent(snapshot);
+      const bytes = typeof content === 'string' ? encodeUtf8(content) : content;
       await ensureDirectory(files, directoryUri);
       const uri = await createUniqueFile(files, {
         directoryUri,

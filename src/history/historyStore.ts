@@ -19,6 +19,11 @@ import {
   isReloadThrottled,
   retireSnapshot,
 } from './retention';
+import {
+  parseSnapshot,
+  serializeSnapshot,
+  type SnapshotContent,
+} from './snapshotFormat';
 
 const KEY_PREFIX = 'history:';
 const FILE_NAME_PREFIX = 'history-';
@@ -53,16 +58,14 @@ export class HistoryStore {
     );
   }
 
-  async readContent({ fileName }: Snapshot): Promise<string> {
-    return z
-      .string()
-      .parse(JSON.parse(await this.privateFiles.readText(fileName)));
+  async readContent({ fileName }: Snapshot): Promise<SnapshotContent> {
+    return parseSnapshot(await this.privateFiles.readText(fileName));
   }
 
   addSnapshot(
     uri: string,
     cause: SnapshotCause,
-    content: string,
+    content: SnapshotContent,
   ): Promise<void> {
     const createdAt = Date.now();
     return this.runOperation(async () => {
@@ -70,8 +73,7 @@ export class HistoryStore {
       if (cause === 'reload' && isReloadThrottled(snapshots, createdAt)) {
         return;
       }
-      // JSON escapes NUL, at which a native string can be cut.
-      const fileText = JSON.stringify(content);
+      const fileText = serializeSnapshot(content);
       const byteCount = encodeUtf8(fileText).length;
       const newest = snapshots.at(-1);
       const isRepeated =

@@ -6,9 +6,9 @@ import {
   selectActiveUri,
 } from '../document/selectors';
 import type { AsyncAppThunk, StartListening } from '../store/types';
-import { parseContent } from '../text/textCodec';
 import { logFailure } from '../utils/logFailure';
 import { overwriteNoticeChanged } from './overwriteNoticeSlice';
+import { readVersionText } from './versions';
 
 function hasDroppedLines(savedText: string, currentText: string): boolean {
   if (currentText.startsWith(savedText)) {
@@ -39,9 +39,7 @@ export function startOverwriteDetection(startListening: StartListening): void {
       if (!lastSave || lastSave.isResolved) {
         return;
       }
-      const savedText = parseContent(
-        await historyStore.readContent(lastSave),
-      ).text;
+      const savedText = await dispatch(readVersionText(lastSave));
       if (
         getState().document.activeDocumentId === document.documentId &&
         hasDroppedLines(savedText, document.base.text)

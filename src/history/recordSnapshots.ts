@@ -1,11 +1,7 @@
 import { documentActions } from '../document/documentSlice';
 import { isLoadError } from '../document/model';
-import { readDocumentFile } from '../document/readDocumentFile';
 import { selectDocument } from '../document/selectors';
-import { isMarkdownName } from '../library/entryNames';
 import { entryRenamed } from '../library/librarySlice';
-import type { EntryReference } from '../library/model';
-import { FileIndex } from '../links/fileIndex';
 import type { AsyncAppThunk, StartListening } from '../store/types';
 import { serializeContent, type FormattedText } from '../text/textCodec';
 import { logFailure } from '../utils/logFailure';
@@ -21,28 +17,6 @@ export function recordSnapshot(
     historyStore
       .addSnapshot(uri, cause, serializeContent(file))
       .catch((error: unknown) => logFailure('addSnapshot', error));
-}
-
-/** Records each readable Markdown file in an entry that is about to be deleted. */
-export function recordDeletion({
-  uri: entryUri,
-  kind,
-}: EntryReference): AsyncAppThunk {
-  return async (dispatch, _getState, { files }) => {
-    // A new index, because a cached listing can lack a file that was just created.
-    const uris =
-      kind === 'file'
-        ? [entryUri]
-        : (await new FileIndex(files).listFiles(entryUri)).map(
-            ({ uri }) => uri,
-          );
-    for (const uri of uris.filter(isMarkdownName)) {
-      const file = await readDocumentFile(files, uri);
-      if (!isLoadError(file)) {
-        await dispatch(recordSnapshot(uri, 'delete', file));
-      }
-    }
-  };
 }
 
 export function startSnapshotRecording(startListening: StartListening): void {

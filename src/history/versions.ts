@@ -18,8 +18,12 @@ export function listVersions(): AsyncAppThunk<FileSnapshot[]> {
 }
 
 export function readVersionText(snapshot: Snapshot): AsyncAppThunk<string> {
-  return async (_dispatch, _getState, { historyStore }) =>
-    parseContent(await historyStore.readContent(snapshot)).text;
+  return async (_dispatch, _getState, { historyStore }) => {
+    const content = await historyStore.readContent(snapshot);
+    return parseContent(
+      typeof content === 'string' ? content : new TextDecoder().decode(content),
+    ).text;
+  };
 }
 
 /** Replaces the active document's text as one undoable edit. */

@@ -1,6 +1,6 @@
 import { loadActiveDocument } from '../document/loadDocument';
 import { selectReservedNames } from '../document/selectors';
-import { recordDeletion } from '../history/recordSnapshots';
+import { recordDeletion } from '../history/recordDeletion';
 import type { AsyncAppThunk } from '../store/types';
 import { logFailure } from '../utils/logFailure';
 import { getEntryName, getParentUri, joinUri } from '../utils/uri';
