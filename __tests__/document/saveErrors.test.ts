@@ -155,6 +155,18 @@ describe('Save as copy', () => {
     expect(fileSystem.getText('Notes/note (copy).md')).toBe('first edit more');
   });
 
+  it('does not open the copy before its slow write has finished', async () => {
+    const { editor, fileSystem, store } = await openWithFailedSave();
+    fileSystem.latenciesMs.writeFile = 5000;
+    store.dispatch(saveAsCopy('Notes'));
+    await advanceTimers();
+
+    store.dispatch(openDocument('Notes/note (copy).md'));
+    await advanceTimers(5000);
+
+    expect(editor.text).toBe('first edit');
+  });
+
   it("deletes the original's recovery record", async () => {
     const { device, runThunk } = await openWithFailedSave();
 

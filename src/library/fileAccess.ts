@@ -32,6 +32,8 @@ export function createFileAccess(
   store: EntryOperations,
   getFolders: () => Pick<Folder, 'id' | 'accessGrant'>[],
 ): FileAccess {
+  const pendingWritesByUri = new Map<string, Promise<void>>();
+
   function getLocation(uri: string): EntryLocation {
     const { folderId, path } = splitUri(uri);
     const folder = getFolders().find(({ id }) => id === folderId);
@@ -51,6 +53,21 @@ export function createFileAccess(
     });
   }
 
+  async function readFile(
+    uri: string,
+    maxByteCount: number,
+  ): Promise<Uint8Array> {
+    // A new copy is visible, and can be opened, before its first write has finished.
+    await Promise.allSettled([pendingWritesByUri.get(uri)]);
+    return store.readFile(getLocation(uri), maxByteCount);
+  }
+
+  async function writeFile(uri: string, bytes: Uint8Array): Promise<void> {
+    const write = store.writeFile(getLocation(uri), bytes);
+    pendingWritesByUri.set(uri, write);
+    await write.finally(() => pendingWritesByUri.delete(uri));
+  }
+
   return {
     getLocation,
     listDirectory: async uri => {
@@ -67,8 +84,8 @@ export function createFileAccess(
       applyTimeout(uri, store.statEntry(getLocation(uri))),
     hasEntry: async uri => applyTimeout(uri, store.hasEntry(getLocation(uri))),
     readFile: async (uri, maxByteCount) =>
-      applyTimeout(uri, store.readFile(getLocation(uri), maxByteCount)),
-    writeFile: async (uri, bytes) => store.writeFile(getLocation(uri), bytes),
+      applyTimeout(uri, readFile(uri, maxByteCount)),
+    writeFile,
     createFile: async uri => store.createFile(getLocation(uri)),
     createDirectory: async uri => store.createDirectory(getLocation(uri)),
     renameEntry: async (uri, newName) =>
