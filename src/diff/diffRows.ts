@@ -14,9 +14,9 @@ export interface LineRow {
   changedRange?: { from: number; to: number };
 }
 
-export type DiffRow = LineRow | { type: 'gap'; lineCount: number };
+type DiffRow = LineRow | { type: 'gap'; lineCount: number };
 
-export interface TextComparison {
+interface TextComparison {
   /** With `tooDifferent`, `rows` is the whole of the new text. */
   outcome: 'equal' | 'different' | 'tooDifferent';
   rows: DiffRow[];

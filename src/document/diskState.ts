@@ -7,7 +7,7 @@ import type { TextBuffer } from './model';
  * - `replaceable`: it holds the base, or what is left of the app's own interrupted write.
  * - `external`: another program changed it.
  */
-export type DiskState = 'upToDate' | 'replaceable' | 'external';
+type DiskState = 'upToDate' | 'replaceable' | 'external';
 
 function isInterruptedWrite(
   diskBytes: Uint8Array,

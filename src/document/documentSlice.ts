@@ -1,82 +1,27 @@
 import { createSlice, original, type PayloadAction } from '@reduxjs/toolkit';
 import type { DocumentEdit, DocumentVersion } from '../bridge/pageApi';
 import { entryDeleted, entryRenamed } from '../library/librarySlice';
-import type { FileErrorCode } from '../services/FileError';
 import { applyTextChanges } from '../text/textChange';
 import { mapTextFormat, type FormattedText } from '../text/textCodec';
 import { applyRename, isWithinUri } from '../utils/uri';
 import type { FileViewPrefs } from '../view/model';
 import {
+  addDocument,
+  closedState,
+  findDocument,
+  initialState,
+  updateDocument,
+  type DocumentAction,
+} from './documentState';
+import {
   createCleanBuffer,
   isDirty,
   isLoadError,
-  type ConflictNotice,
   type LoadError,
   type OpenDocument,
   type OpenTarget,
 } from './model';
-
-interface DocumentState {
-  /** The file that the Document screen is for. Null while that screen is closed. */
-  activeUri: string | null;
-  /** Null while `activeUri` is loading or has a `loadError`. */
-  activeDocumentId: string | null;
-  loadError: LoadError | null;
-  target: OpenTarget | null;
-  /** The files that Back returns to after following links, oldest first. */
-  backUris: string[];
-  /** The active document, and closed ones whose edits are not in a file yet. */
-  documents: OpenDocument[];
-  conflicts: ConflictNotice[];
-  /** Files with a recovery record from an earlier launch, until they are opened. */
-  recoverableUris: string[];
-}
-
-const closedState = {
-  activeUri: null,
-  activeDocumentId: null,
-  loadError: null,
-  target: null,
-  backUris: [],
-};
-
-const initialState: DocumentState = {
-  ...closedState,
-  documents: [],
-  conflicts: [],
-  recoverableUris: [],
-};
-
-type DocumentAction<Fields = unknown> = PayloadAction<
-  { documentId: string } & Fields
->;
-
-function findDocument(
-  state: DocumentState,
-  documentId: string,
-): OpenDocument | undefined {
-  return state.documents.find(document => document.documentId === documentId);
-}
-
-function addDocument(state: DocumentState, document: OpenDocument): void {
-  if (!findDocument(state, document.documentId)) {
-    state.documents.push(document);
-  }
-  state.recoverableUris = state.recoverableUris.filter(
-    uri => uri !== document.uri,
-  );
-}
-
-function updateDocument(
-  state: DocumentState,
-  documentId: string,
-  fields: Partial<OpenDocument>,
-): void {
-  const document = findDocument(state, documentId);
-  if (document) {
-    Object.assign(document, fields);
-  }
-}
+import { saveReducers } from './saveReducers';
 
 export const documentSlice = createSlice({
   name: 'document',
@@ -176,55 +121,7 @@ export const documentSlice = createSlice({
         state.loadError = file;
       }
     },
-    saveStarted(state, { payload }: DocumentAction) {
-      updateDocument(state, payload.documentId, { isSaving: true });
-    },
-    writeAttemptChanged(
-      state,
-      { payload }: DocumentAction<{ attemptedContent: string | null }>,
-    ) {
-      updateDocument(state, payload.documentId, payload);
-    },
-    /** `uri` differs from the document's own after Save as copy. */
-    saveSucceeded(
-      state,
-      { payload }: DocumentAction<{ uri: string; base: FormattedText }>,
-    ) {
-      updateDocument(state, payload.documentId, {
-        ...payload,
-        attemptedContent: null,
-        conflictCopy: null,
-        isSaving: false,
-        lastError: null,
-      });
-      if (state.activeDocumentId === payload.documentId) {
-        state.activeUri = payload.uri;
-      }
-    },
-    saveFailed(
-      state,
-      { payload }: DocumentAction<{ lastError: FileErrorCode }>,
-    ) {
-      updateDocument(state, payload.documentId, {
-        ...payload,
-        isSaving: false,
-      });
-    },
-    conflictCopySaved(
-      state,
-      { payload }: DocumentAction<ConflictNotice & { content: string }>,
-    ) {
-      const { documentId, uri, copyUri, content } = payload;
-      updateDocument(state, documentId, {
-        conflictCopy: { uri: copyUri, content },
-        isSaving: false,
-        lastError: null,
-      });
-      state.conflicts = [
-        ...state.conflicts.filter(conflict => conflict.uri !== uri),
-        { uri, copyUri },
-      ];
-    },
+    ...saveReducers,
     conflictDismissed(state, { payload: uri }: PayloadAction<string>) {
       state.conflicts = state.conflicts.filter(
         conflict => conflict.uri !== uri,

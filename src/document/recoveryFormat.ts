@@ -23,7 +23,7 @@ const recoveryFileSchema = z.object({
   attemptedChange: changeSchema.nullable(),
 });
 
-export interface SerializedBuffer {
+interface SerializedBuffer {
   fileText: string;
   /** Kept out of `fileText`, so that starting a write changes only the small record. */
   isContentAttempted: boolean;

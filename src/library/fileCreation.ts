@@ -32,7 +32,7 @@ export async function writeVerifiedFile(
   }
 }
 
-export interface NewFile {
+interface NewFile {
   directoryUri: string;
   name: NameTemplate;
   bytes: Uint8Array;

@@ -10,7 +10,7 @@ export const recentFileSchema = z.object({
   openedAt: z.number(),
 });
 
-export type RecentFile = z.infer<typeof recentFileSchema>;
+type RecentFile = z.infer<typeof recentFileSchema>;
 
 function removeFilesWithin(
   files: RecentFile[],

@@ -1,6 +1,6 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
-export interface SnackbarContent {
+interface SnackbarContent {
   message: string;
   /** A button that opens the file at `uri`. */
   fileAction?: { label: string; uri: string };
