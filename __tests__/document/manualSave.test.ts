@@ -1,4 +1,4 @@
-import { closeDocument } from '../../src/document/openDocument';
+import { closeDocument, openDocument } from '../../src/document/openDocument';
 import { prepareToQuit } from '../../src/document/prepareToQuit';
 import { unsavedChangesAnswered } from '../../src/document/unsavedChanges';
 import { settingsChanged } from '../../src/settings/settingsSlice';
@@ -12,12 +12,14 @@ import {
 } from '../../test/launchStore';
 import { silenceLoggedFailures } from '../../test/silenceLoggedFailures';
 
+const OTHER_URI = 'Notes/other.md';
+
 jest.useFakeTimers();
 
 describe('with autosave off', () => {
   let app;
   beforeEach(async () => {
-    app = await openTestDocument('first');
+    app = await openTestDocument('first', { [OTHER_URI]: 'other' });
     app.store.dispatch(settingsChanged({ autosave: false }));
     await app.typeAndAutosave(' edit');
   });
@@ -63,6 +65,21 @@ describe('with autosave off', () => {
     app.fileSystem.faults.writeFile = { code: 'diskFull' };
 
     expect(await closeAndAnswer(unsavedChangesAnswered('save'))).toBe(false);
+  });
+
+  it('asks about a file that was opened and edited during a slow save', async () => {
+    const { editor, fileSystem, runThunk, store } = app;
+    fileSystem.latenciesMs.writeFile = 500;
+    store.dispatch(openDocument(OTHER_URI));
+    await advanceTimers();
+    await runThunk(unsavedChangesAnswered('save'));
+    store.dispatch(closeDocument());
+    await advanceTimers(500);
+    editor.appendText(' edit');
+
+    await runThunk(unsavedChangesAnswered('save'));
+
+    expect(store.getState().modal.uri).toBe(OTHER_URI);
   });
 
   it('deletes the recovery record when the edits are discarded', async () => {

@@ -29,10 +29,12 @@ function leaveActiveDocument(
     await dispatch(flushEditor());
     const document = selectActiveDocument(getState());
     const isLeaving = document !== undefined && document.uri !== nextUri;
-    const needsChoice =
-      isLeaving && isDirty(document) && !getState().settings.autosave;
-    if (needsChoice && !(await dispatch(resolveUnsavedChanges(document)))) {
-      return false;
+    if (isLeaving && isDirty(document) && !getState().settings.autosave) {
+      // Starts over, because another document can be active by the time of the answer.
+      return (
+        (await dispatch(resolveUnsavedChanges(document))) &&
+        dispatch(leaveActiveDocument(nextUri, action))
+      );
     }
     dispatch(action);
     if (isLeaving) {
