@@ -1,5 +1,5 @@
+import { discardEdits } from '../../src/document/discardEdits';
 import { closeDocument, openDocument } from '../../src/document/openDocument';
-import { discardEdits } from '../../src/document/recovery';
 import { saveAsCopy } from '../../src/document/saveAsCopy';
 import { selectUnsavedUris } from '../../src/document/selectors';
 import {

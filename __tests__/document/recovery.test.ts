@@ -1,6 +1,6 @@
+import { discardEdits } from '../../src/document/discardEdits';
 import { AUTOSAVE_DELAY_MS } from '../../src/document/autosave';
 import { closeDocument, openDocument } from '../../src/document/openDocument';
-import { discardEdits } from '../../src/document/recovery';
 import { selectUnsavedUris } from '../../src/document/selectors';
 import {
   createEntry,

@@ -1,8 +1,8 @@
 import { addListener, createAction, isAnyOf } from '@reduxjs/toolkit';
 import { modalClosed, modalOpened } from '../store/modalSlice';
 import type { AsyncAppThunk } from '../store/types';
+import { discardEdits } from './discardEdits';
 import { isDirty, type OpenDocument } from './model';
-import { discardEdits } from './recovery';
 import { saveDocument } from './saveDocument';
 import { selectDocument } from './selectors';
 
