@@ -1,6 +1,8 @@
 import { MAX_AUTOSAVE_DELAY_MS } from '../src/document/autosave';
+import { isDirty } from '../src/document/model';
 import { closeDocument, openDocument } from '../src/document/openDocument';
 import { saveActiveDocument } from '../src/document/saveDocument';
+import { selectActiveDocument } from '../src/document/selectors';
 import {
   advanceTimers,
   killApp,
@@ -8,73 +10,46 @@ import {
   setAppState,
 } from './launchStore';
 import { TestDevice } from './TestDevice';
+import { TokenLedger } from './TokenLedger';
 
-export const SIMULATED_URIS = ['Notes/a.md', 'Notes/b.md'];
 const BRIDGE_LATENCY_MS = 10;
 
 const getHalf = bytes => bytes.slice(0, bytes.length / 2);
 
-/**
- * Drives the real store and tracks what must survive. Each keystroke and each
- * external version is a unique token, and the simulated user never deletes one.
- */
+/** Drives the real store through typing, external writes, failures and restarts. */
 export class SaveSimulation {
-  private readonly device = new TestDevice({
+  protected readonly device = new TestDevice({
     'Notes/a.md': 'a\r\n',
     'Notes/b.md': 'b\n',
   });
-  private readonly fileSystem = this.device.fileSystem;
-  private app;
-  private tokenCount = 0;
-  /** The time by which the schedule has started a save of each typed token. */
-  private readonly saveDeadlines = new Map<string, number>();
-  /** The external token that each file held when its latest save started. */
-  private readonly protectedTokens = new Map<string, string>();
+  protected readonly fileSystem = this.device.fileSystem;
+  protected readonly ledger = new TokenLedger();
+  /** Documents that the user deleted or discarded, which the screen no longer lets them type in. */
+  protected readonly droppedDocumentIds = new Set<string>();
+  protected app;
   private readonly writesInFlight = new Map<string, Uint8Array>();
-  readonly overwrittenTokens: string[] = [];
-
-  async launchApp() {
-    const folderStore = this.fileSystem.createFolderStore({
-      isWriteAtomic: false,
-    });
-    const writeFile = async (location, bytes) => {
-      const uri = `Notes/${location.path}`;
-      this.checkWrite(uri, bytes);
-      this.writesInFlight.set(uri, bytes);
-      await folderStore
-        .writeFile(location, bytes)
-        .finally(() => this.writesInFlight.delete(uri));
-    };
-    this.app = await launchStore(this.device, {
-      serviceOverrides: { folderStore: { ...folderStore, writeFile } },
-      bridgeLatencyMs: BRIDGE_LATENCY_MS,
-    });
-    this.observeSaveStarts();
-    this.openFile(SIMULATED_URIS[0]);
-    await advanceTimers(BRIDGE_LATENCY_MS);
-  }
 
   typeToken(isAtStart: boolean) {
-    const { editor } = this.app;
-    if (editor.snapshot) {
-      const token = `[é${++this.tokenCount}]`;
-      const offset = isAtStart ? 0 : editor.text.length;
-      editor.editText([{ from: offset, to: offset, insert: token }]);
-      this.saveDeadlines.set(
-        token,
+    const { editor, store } = this.app;
+    if (
+      editor.snapshot &&
+      !this.droppedDocumentIds.has(editor.snapshot.documentId) &&
+      store.getState().modal?.type !== 'unsavedChanges'
+    ) {
+      const insert = this.ledger.createTypedToken(
         Date.now() + BRIDGE_LATENCY_MS + MAX_AUTOSAVE_DELAY_MS,
       );
+      const offset = isAtStart ? 0 : editor.text.length;
+      editor.editText([{ from: offset, to: offset, insert }]);
     }
   }
 
-  writeExternally(uri: string) {
-    const replacedText = this.fileSystem.getText(uri);
-    this.releaseTokens(token => replacedText.includes(token));
-    this.fileSystem.simulateExternalWrite(
-      uri,
-      `<external${++this.tokenCount}>\n`,
-      null,
-    );
+  writeExternally(fileIndex: number) {
+    const uri = this.getFileUri(fileIndex);
+    const replacedText = this.getFileText(uri);
+    this.ledger.releaseTokens(token => replacedText.includes(token));
+    const text = `${this.ledger.createExternalToken()}\n`;
+    this.fileSystem.simulateExternalWrite(uri, text, null);
   }
 
   setWriteBehavior(
@@ -89,23 +64,22 @@ export class SaveSimulation {
     this.fileSystem.latenciesMs = {
       writeFile: latencyMs,
       readFile: latencyMs / 20,
+      renameEntry: latencyMs / 20,
     };
   }
 
   async moveToBackground() {
     await setAppState('background');
     await advanceTimers(BRIDGE_LATENCY_MS);
-    this.saveDeadlines.forEach((_deadline, token) =>
-      this.saveDeadlines.set(token, Date.now()),
-    );
+    this.ledger.expireDeadlines();
   }
 
   moveToForeground() {
     return setAppState('active');
   }
 
-  openFile(uri: string) {
-    this.app.store.dispatch(openDocument(uri));
+  openFile(fileIndex: number) {
+    this.app.store.dispatch(openDocument(this.getFileUri(fileIndex)));
   }
 
   closeFile() {
@@ -120,6 +94,23 @@ export class SaveSimulation {
     return advanceTimers(durationMs);
   }
 
+  /** Loses the keystrokes that have not crossed the bridge. */
+  crashEditor() {
+    const { crashEditor, editor, store } = this.app;
+    const document = store
+      .getState()
+      .document.documents.find(
+        ({ documentId }) => documentId === editor.snapshot?.documentId,
+      );
+    this.ledger.releaseTokens(
+      token =>
+        document &&
+        editor.text.includes(token) &&
+        !document.text.includes(token),
+    );
+    crashEditor();
+  }
+
   /** Kills the app, which cuts each write in flight in half. */
   async restartApp() {
     killApp();
@@ -127,57 +118,79 @@ export class SaveSimulation {
       this.fileSystem.simulateExternalWrite(uri, getHalf(bytes)),
     );
     this.writesInFlight.clear();
-    this.releaseTokens(token => this.saveDeadlines.get(token) > Date.now());
+    this.ledger.releaseTokens((_token, deadline) => deadline > Date.now());
     await this.launchApp();
   }
 
-  /** Returns the tokens that reached a save attempt and are in no file and no recovery record. */
+  /** Returns the typed tokens that are in no file and no recovery record, and the overwritten external ones. */
   findLostTokens() {
-    const fileTexts = this.fileSystem
-      .listFilePaths()
-      .map(path => this.fileSystem.getText(path));
-    const durableText = [
-      ...fileTexts,
+    const durableTexts = [
+      ...this.fileSystem.listFilePaths().map(uri => this.getFileText(uri)),
       ...this.device.listRecoveryTexts(),
-    ].join();
-    return [...this.saveDeadlines]
-      .filter(
-        ([token, deadline]) =>
-          deadline <= Date.now() && !durableText.includes(token),
-      )
-      .map(([token]) => token);
+    ];
+    return [
+      ...this.ledger.findLostTokens(durableTexts.join()),
+      ...this.ledger.overwrittenTokens,
+    ];
   }
 
-  private releaseTokens(isReleased: (token: string) => boolean) {
-    [...this.saveDeadlines.keys()]
-      .filter(isReleased)
-      .forEach(token => this.saveDeadlines.delete(token));
+  /** Returns the states that must not remain once every operation has finished. */
+  findUnsettledStates() {
+    const state = this.app.store.getState();
+    const { activeUri, documents, loadError } = state.document;
+    const activeDocument = selectActiveDocument(state);
+    return Object.entries({
+      loading: activeUri && !activeDocument && !loadError,
+      saving: documents.some(({ isSaving }) => isSaving),
+      editorOutOfSync:
+        activeDocument && activeDocument.text !== this.app.editor.text,
+      closedBufferRetained: documents.some(
+        document => document !== activeDocument && !isDirty(document),
+      ),
+    }).flatMap(([name, isPresent]) => (isPresent ? [name] : []));
   }
 
-  private observeSaveStarts() {
+  /** `fileIndex` wraps around the files that exist, copies included. */
+  protected getFileUri(fileIndex: number) {
+    const uris = this.fileSystem.listFilePaths();
+    return uris[fileIndex % uris.length] ?? 'Notes/a.md';
+  }
+
+  protected getFileText(uri: string) {
+    return this.fileSystem.listFilePaths().includes(uri)
+      ? this.fileSystem.getText(uri)
+      : '';
+  }
+
+  protected createFolderStore() {
+    const folderStore = this.fileSystem.createFolderStore({
+      isWriteAtomic: false,
+    });
+    const writeFile = async (location, bytes) => {
+      const uri = `Notes/${location.path}`;
+      this.ledger.checkWrite(uri, bytes);
+      this.writesInFlight.set(uri, bytes);
+      await folderStore
+        .writeFile(location, bytes)
+        .finally(() => this.writesInFlight.delete(uri));
+    };
+    return { ...folderStore, writeFile };
+  }
+
+  private async launchApp() {
+    this.app = await launchStore(this.device, {
+      serviceOverrides: { folderStore: this.createFolderStore() },
+      bridgeLatencyMs: BRIDGE_LATENCY_MS,
+    });
     const { store } = this.app;
-    let previousUris = [];
     store.subscribe(() => {
       const savingUris = store
         .getState()
         .document.documents.filter(({ isSaving }) => isSaving)
         .map(({ uri }) => uri);
-      for (const uri of savingUris.filter(
-        savingUri => !previousUris.includes(savingUri),
-      )) {
-        this.protectedTokens.set(
-          uri,
-          /<external\d+>/.exec(this.fileSystem.getText(uri))?.[0],
-        );
-      }
-      previousUris = savingUris;
+      this.ledger.trackRunningSaves(savingUris, uri => this.getFileText(uri));
     });
-  }
-
-  private checkWrite(uri: string, bytes: Uint8Array) {
-    const token = this.protectedTokens.get(uri);
-    if (token && !Buffer.from(bytes).includes(token)) {
-      this.overwrittenTokens.push(token);
-    }
+    this.openFile(0);
+    await advanceTimers(BRIDGE_LATENCY_MS);
   }
 }
