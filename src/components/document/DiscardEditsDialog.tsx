@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
+import { discardEdits } from '../../document/discardEdits';
 import { loadActiveDocument } from '../../document/loadDocument';
-import { discardEdits } from '../../document/recovery';
 import { useAppDispatch } from '../../store/hooks';
 import { getEntryName } from '../../utils/uri';
 import Dialog from '../modal/Dialog';
