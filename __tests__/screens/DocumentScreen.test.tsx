@@ -1,5 +1,4 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
-import { Dimensions } from 'react-native';
 import App from '../../App';
 import { AUTOSAVE_DELAY_MS } from '../../src/document/autosave';
 import { MAX_DOCUMENT_BYTE_COUNT } from '../../src/document/model';
@@ -15,8 +14,6 @@ import {
 import { TestDevice } from '../../test/TestDevice';
 
 jest.useFakeTimers();
-// The preset's window gets the wide layout, which has no Back button.
-Dimensions.set({ window: { width: 390, height: 844, scale: 1, fontScale: 1 } });
 
 async function renderNote(content: string | Uint8Array = 'first') {
   const app = await renderApp(

@@ -1,5 +1,5 @@
-import type { TextChange } from '../../../src/text/textChange';
-import { diffTexts } from '../../../src/text/textDiff';
+import type { TextChange } from '../../src/text/textChange';
+import { diffTexts } from '../../src/text/textDiff';
 import { countLineBreaks } from './lines';
 
 /** Maps a line of an old text, with or without a fraction, to the same line in a new text. */
