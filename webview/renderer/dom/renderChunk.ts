@@ -14,6 +14,8 @@ import { sanitizeHtml, TOKEN_ATTRIBUTE } from './sanitizeHtml';
 /** The token attributes that the sanitizer has to see. */
 const SANITIZED_ATTRIBUTES = ['href', 'type'];
 const LONG_CELL_LENGTH = 30;
+/** Each edit lays out every embed of its paragraph again, which takes seconds beyond this count. */
+const MAX_EMBEDS_PER_PARAGRAPH = 1000;
 /** The variation selector keeps iOS from drawing the arrow as an emoji. */
 const BACK_LINK_TEXT = '\u21a9\ufe0e';
 
@@ -111,9 +113,17 @@ function renderPlainText(source: string, isFirst: boolean): HTMLElement {
   return element;
 }
 
+function hasTooManyEmbeds({ children }: Token): boolean {
+  const embeds = children?.filter(({ type }) => type === 'embed') ?? [];
+  return embeds.length > MAX_EMBEDS_PER_PARAGRAPH;
+}
+
 function renderMarkdown(chunk: Chunk): HTMLElement {
   const { variant, footnoteMarks = [] } = chunk;
   const tokens = parseChunk(chunk);
+  if (tokens.some(hasTooManyEmbeds)) {
+    return renderPlainText(chunk.source, true);
+  }
   applyFootnoteMarks(tokens, footnoteMarks);
   if (variant.type === 'listPart' && tokens[0]?.tag === 'ol') {
     tokens[0].attrSet('start', variant.start);

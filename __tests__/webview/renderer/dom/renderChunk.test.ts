@@ -187,6 +187,14 @@ describe('very large blocks', () => {
     );
   });
 
+  it('shows a paragraph of 10,000 formulas as plain text, under a message', () => {
+    const text = '$x^2$ '.repeat(10_000).trim();
+
+    expect(renderText(text).textContent).toBe(
+      `Shown as plain text This part of the file is too long to format.${text}`,
+    );
+  });
+
   it('continues the numbering across the parts of a long list', () => {
     const lists = renderText('5. item\n'.repeat(250)).querySelectorAll('ol');
 
