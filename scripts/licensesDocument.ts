@@ -67,6 +67,17 @@ function convertToParagraphs(plainText: string): string {
     .trim();
 }
 
+function formatSection(names: string[], paragraphs: string): string {
+  const isShared = names.length > 1;
+  const summary = isShared
+    ? `${names[0]} and ${names.length - 1} more`
+    : names[0];
+  const nameList = isShared
+    ? `${convertToParagraphs(names.join(', '))}\n\n`
+    : '';
+  return `<details>\n<summary>${summary}</summary>\n\n${nameList}${paragraphs}\n\n</details>`;
+}
+
 /** Returns the licenses of the fonts and the production dependencies as Markdown. */
 export function createLicensesDocument(): string {
   const namesByText = new Map<string, Set<string>>();
@@ -80,9 +91,8 @@ export function createLicensesDocument(): string {
       (namesByText.get(paragraphs) ?? new Set<string>()).add(name),
     );
   }
-  const sections = [...namesByText].map(
-    ([paragraphs, names]) =>
-      `<details>\n<summary>${[...names].join(', ')}</summary>\n\n${paragraphs}\n\n</details>`,
+  const sections = [...namesByText].map(([paragraphs, names]) =>
+    formatSection([...names], paragraphs),
   );
   return [
     'Birchmark is built with these fonts and libraries. Tap a name to read its license.',
