@@ -27,23 +27,30 @@ test('dragging a sheet down dismisses it', async ({ app, page }) => {
   await expect(page.getByRole('dialog')).toBeHidden();
 });
 
-test('the tree keeps its scroll position while a file is open', async ({
-  app,
-  page,
-}) => {
-  const paths = Array.from(
-    { length: 200 },
-    (_path, index) => `Notes/${index}.md`,
-  );
-  await app.launchWithFiles(Object.fromEntries(paths.map(path => [path, ''])));
-  await app.getRow('1.md').hover();
-  await page.mouse.wheel(0, 4800);
+for (const width of [390, TABLET_VIEWPORT.width]) {
+  test(`the tree keeps its scroll position when a file opens at ${width} dp`, async ({
+    app,
+    page,
+  }) => {
+    await page.setViewportSize({ width, height: 844 });
+    const paths = Array.from(
+      { length: 200 },
+      (_path, index) => `Notes/${index}.md`,
+    );
+    await app.launchWithFiles(
+      Object.fromEntries(paths.map(path => [path, ''])),
+    );
+    await app.getRow('1.md').hover();
+    await page.mouse.wheel(0, 4800);
 
-  await app.openFile('100.md');
-  await app.getButton('Back').click();
+    await app.openFile('100.md');
+    if (width === 390) {
+      await app.getButton('Back').click();
+    }
 
-  await expect(app.getRow('100.md')).toBeInViewport();
-});
+    await expect(app.getRow('101.md')).toBeInViewport();
+  });
+}
 
 test.describe('in the sidebar', () => {
   test.use({ viewport: TABLET_VIEWPORT });

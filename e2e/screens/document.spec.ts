@@ -116,3 +116,39 @@ test('crash screen', async ({ app, page }) => {
   await expect(app.getText('Something went wrong')).toBeVisible();
   await captureState(page, 'app-crash');
 });
+
+test('split layout with the monospaced font', async ({ app, disk, page }) => {
+  disk.copySamples();
+  await app.launchWithFiles({ 'Notes/': '' });
+  await app.getButton('Settings').click();
+  await page.getByRole('switch', { name: 'Monospaced font' }).click();
+  await app.getButton('Back').click();
+  await app.getRow('Travel').click();
+  await app.openFile('Lofoten trip.md');
+
+  await app.selectOption('Plain');
+  await app.selectOption('Split');
+
+  await expect(app.preview.locator('.katex').first()).toBeAttached();
+  await captureState(page, 'document-split');
+});
+
+test.describe('on the desktop', () => {
+  test.use({ urlQuery: '?desktop' });
+
+  test('unsaved changes', async ({ app, page }) => {
+    await app.launchWithFiles({ [NOTE_PATH]: TEXT });
+    await app.getButton('Settings').click();
+    await page.getByRole('switch', { name: 'Autosave' }).click();
+    await app.getButton('Back').click();
+    await app.openFile('note.md');
+    await app.typeAtEnd('.');
+    await expect(app.getText('Unsaved changes')).toBeVisible();
+    await captureState(page, 'document-unsaved');
+
+    await page.evaluate(() => dispatchEvent(new Event('requestclose')));
+
+    await expect(app.getButton("Don't save")).toBeVisible();
+    await captureState(page, 'document-unsaved-prompt');
+  });
+});

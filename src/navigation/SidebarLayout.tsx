@@ -1,47 +1,54 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import CoverableView from '../components/CoverableView';
+import LibraryPane from '../components/library/LibraryPane';
+import Screen from '../components/Screen';
+import SearchSidebar from '../components/search/SearchSidebar';
 import { useAppSelector } from '../store/hooks';
 import { SIDEBAR_WIDTH, space } from '../theme/tokens';
-import { useIsWideLayout } from '../theme/useIsWideLayout';
-import LibraryPane from './library/LibraryPane';
-import SearchSidebar from './search/SearchSidebar';
+import { useHasSidebar } from './useHasSidebar';
 
 interface SidebarLayoutProps {
+  routeName: string | undefined;
   children: ReactNode;
 }
 
-/** Puts the Library beside `children` in the wide layout. A change of layout does not remount them. */
+/** Puts one sidebar beside the whole stack, so that it keeps its scroll position when a file opens. */
 export default function SidebarLayout({
+  routeName,
   children,
 }: SidebarLayoutProps): ReactElement {
-  const isWideLayout = useIsWideLayout();
-  const hasSidebar =
-    useAppSelector(state => state.view.isSidebarVisible) && isWideLayout;
+  const hasSidebar = useHasSidebar();
+  const isExpanded = useAppSelector(state => state.view.isSidebarVisible);
   const isSearchOpen = useAppSelector(state => state.search.isOpen);
+  const isShown =
+    routeName === 'Library' || (routeName === 'Document' && isExpanded);
+
+  // Each column has its own provider, so that it gets only the insets that it touches.
   return (
-    <View style={styles.row}>
+    <View style={styles.fill}>
       {hasSidebar && (
-        <View style={styles.sidebar}>
-          {isSearchOpen ? <SearchSidebar /> : <LibraryPane />}
-        </View>
+        <CoverableView isCovered={!isShown} style={styles.sidebar}>
+          <SafeAreaProvider>
+            <Screen>
+              <View style={styles.sidebarContent}>
+                {isSearchOpen ? isShown && <SearchSidebar /> : <LibraryPane />}
+              </View>
+            </Screen>
+          </SafeAreaProvider>
+        </CoverableView>
       )}
-      <View
-        style={[
-          styles.content,
-          isWideLayout && styles.wideContent,
-          hasSidebar && styles.besideSidebar,
-        ]}
-      >
+      <SafeAreaProvider style={hasSidebar && isShown && styles.besideSidebar}>
         {children}
-      </View>
+      </SafeAreaProvider>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flex: 1, flexDirection: 'row' },
-  sidebar: { width: SIDEBAR_WIDTH, paddingTop: space.xs },
-  content: { flex: 1 },
-  wideContent: { paddingLeft: space.lg, paddingRight: space.lg },
-  besideSidebar: { paddingLeft: 0 },
+  fill: { flex: 1 },
+  sidebar: { position: 'absolute', top: 0, bottom: 0, width: SIDEBAR_WIDTH },
+  sidebarContent: { flex: 1, paddingTop: space.xs },
+  besideSidebar: { marginLeft: SIDEBAR_WIDTH },
 });

@@ -3,7 +3,6 @@ import { useEffect, type ReactElement } from 'react';
 import { Platform } from 'react-native';
 import DocumentPane from '../components/document/DocumentPane';
 import Screen from '../components/Screen';
-import SidebarLayout from '../components/SidebarLayout';
 import { navigateBack } from '../document/openDocument';
 import { selectActiveUri } from '../document/selectors';
 import type { ScreenProps } from '../navigation/routes';
@@ -38,11 +37,5 @@ export default function DocumentScreen({
     [navigation, dispatch, isFindOpen],
   );
 
-  return (
-    <Screen>
-      <SidebarLayout>
-        {uri !== null && <DocumentPane uri={uri} />}
-      </SidebarLayout>
-    </Screen>
-  );
+  return <Screen>{uri !== null && <DocumentPane uri={uri} />}</Screen>;
 }

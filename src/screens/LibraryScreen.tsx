@@ -4,33 +4,43 @@ import { StyleSheet, View } from 'react-native';
 import DocumentSurface from '../components/DocumentSurface';
 import EmptyState from '../components/EmptyState';
 import LibraryPane from '../components/library/LibraryPane';
+import RecentFiles from '../components/library/RecentFiles';
 import Screen from '../components/Screen';
-import SidebarLayout from '../components/SidebarLayout';
 import SurfaceFooter from '../components/SurfaceFooter';
+import { useHasSidebar } from '../navigation/useHasSidebar';
 import { space } from '../theme/tokens';
-import { useIsWideLayout } from '../theme/useIsWideLayout';
 
 export default function LibraryScreen(): ReactElement {
-  const isWideLayout = useIsWideLayout();
+  const hasSidebar = useHasSidebar();
+  if (!hasSidebar) {
+    return (
+      <Screen>
+        <LibraryPane />
+      </Screen>
+    );
+  }
+
   return (
     <Screen>
-      {isWideLayout ? (
-        <SidebarLayout>
-          <View style={styles.topMargin} />
-          <DocumentSurface>
-            <EmptyState
-              icon={FileText}
-              title="No file selected"
-              message="Choose a file in the sidebar, or create a new one."
-            />
-          </DocumentSurface>
-          <SurfaceFooter />
-        </SidebarLayout>
-      ) : (
-        <LibraryPane />
-      )}
+      <View style={styles.recentFiles}>
+        <RecentFiles />
+      </View>
+      <View style={styles.content}>
+        <DocumentSurface>
+          <EmptyState
+            icon={FileText}
+            title="No file selected"
+            message="Choose a file in the sidebar, or create a new one."
+          />
+        </DocumentSurface>
+        <SurfaceFooter />
+      </View>
     </Screen>
   );
 }
 
-const styles = StyleSheet.create({ topMargin: { height: space.lg } });
+const styles = StyleSheet.create({
+  // The sidebar already has a gutter on this side.
+  recentFiles: { marginLeft: -space.lg },
+  content: { flex: 1, paddingTop: space.lg, paddingRight: space.lg },
+});

@@ -4,6 +4,7 @@ import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAppSelector } from '../../store/hooks';
 import type { Palette } from '../../theme/palette';
+import { space } from '../../theme/tokens';
 import { useIsWideLayout } from '../../theme/useIsWideLayout';
 import { useStyles } from '../../theme/usePalette';
 import FindBar from '../find/FindBar';
@@ -28,10 +29,17 @@ export default function DocumentPane({ uri }: DocumentPaneProps): ReactElement {
   const keyboardHeight = useKeyboardState(keyboard => keyboard.height);
   const paneHeight = useWindowDimensions().height - keyboardHeight;
   const isCompact = isKeyboardVisible && paneHeight < MIN_FULL_PANE_HEIGHT;
+  const isSidebarVisible = useAppSelector(state => state.view.isSidebarVisible);
   const isFindOpen = useAppSelector(state => state.view.isFindOpen);
 
   return (
-    <View style={styles.pane}>
+    <View
+      style={[
+        styles.pane,
+        isWideLayout && styles.widePane,
+        isSidebarVisible && styles.besideSidebar,
+      ]}
+    >
       {!isCompact && <DocumentHeader uri={uri} />}
       {isFindOpen && <FindBar />}
       <DocumentBanners uri={uri} />
@@ -52,6 +60,8 @@ export default function DocumentPane({ uri }: DocumentPaneProps): ReactElement {
 const buildStyles = (palette: Palette) =>
   StyleSheet.create({
     pane: { flex: 1 },
+    widePane: { paddingLeft: space.lg, paddingRight: space.lg },
+    besideSidebar: { paddingLeft: 0 },
     phoneFooter: {
       borderTopWidth: 1,
       borderTopColor: palette.outlineVariant,

@@ -6,17 +6,14 @@ import Settings from 'lucide-react-native/icons/settings';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { selectUnsavedUris } from '../../document/selectors';
 import { addFolder } from '../../library/roots';
-import {
-  selectAccessibleFolders,
-  selectFolders,
-} from '../../library/selectors';
+import { selectAccessibleFolders } from '../../library/selectors';
 import { useAppNavigation } from '../../navigation/routes';
 import { openSearch } from '../../search/openSearch';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { modalOpened } from '../../store/modalSlice';
 import { space } from '../../theme/tokens';
+import { useIsWideLayout } from '../../theme/useIsWideLayout';
 import AppLogo from '../AppLogo';
 import Button from '../Button';
 import EmptyState from '../EmptyState';
@@ -28,17 +25,15 @@ import SectionLabel from '../SectionLabel';
 import FolderTree from './FolderTree';
 import RecentFiles from './RecentFiles';
 import UnsavedFiles from './UnsavedFiles';
+import { useIsLibraryEmpty } from './useIsLibraryEmpty';
 
 /** The Library: a whole screen on a phone, and the sidebar in the wide layout. */
 export default function LibraryPane(): ReactElement {
   const dispatch = useAppDispatch();
   const navigation = useAppNavigation();
   const insets = useSafeAreaInsets();
-  const isEmpty = useAppSelector(
-    state =>
-      selectFolders(state).length === 0 &&
-      selectUnsavedUris(state).length === 0,
-  );
+  const isEmpty = useIsLibraryEmpty();
+  const isWideLayout = useIsWideLayout();
   const canCreateFile = useAppSelector(
     state => selectAccessibleFolders(state).length > 0,
   );
@@ -83,7 +78,7 @@ export default function LibraryPane(): ReactElement {
             <>
               <SearchPill />
               <UnsavedFiles />
-              <RecentFiles />
+              {!isWideLayout && <RecentFiles />}
               <SectionLabel text="Folders" />
             </>
           }
