@@ -1,6 +1,10 @@
 import type { EditorState } from '@codemirror/state';
 import { INLINE_NODE_NAMES } from './inlineRanges';
-import { findAncestor, type TextRange } from './syntaxContext';
+import {
+  findAncestor,
+  isInLiteralBlock,
+  type TextRange,
+} from './syntaxContext';
 
 const EMPHASIS_MARKERS = ['**', '*', '~~'];
 const MARK_NODE_NAMES = ['EmphasisMark', 'StrikethroughMark'];
@@ -17,9 +21,9 @@ function hasMarker(markerRun: string, marker: string): boolean {
   return markerRun.match(/\*\*|~~|./g)?.includes(marker) ?? false;
 }
 
-/** Returns whether the caret is between markers with no text yet, which the parser does not see as a span. */
-export function isInEmptySpan(state: EditorState, marker: string): boolean {
-  const { head } = state.selection.main;
+/** Returns the markers around the caret if they enclose no text yet. The parser does not see them as a span. */
+export function findEmptySpan(state: EditorState): TextRange | null {
+  const { head, empty } = state.selection.main;
   const markerRun = getMarkerRun(state, head);
   let length = 0;
   while (
@@ -27,9 +31,19 @@ export function isInEmptySpan(state: EditorState, marker: string): boolean {
   ) {
     length += 1;
   }
+  const isEmptySpan =
+    empty &&
+    length > 0 &&
+    !findAncestor(state, head, 0, [...MARK_NODE_NAMES, 'InlineCode']) &&
+    !isInLiteralBlock(state);
+  return isEmptySpan ? { from: head - length, to: head + length } : null;
+}
+
+export function isInEmptySpan(state: EditorState, marker: string): boolean {
+  const span = findEmptySpan(state);
   return (
-    hasMarker(markerRun.slice(0, length), marker) &&
-    !findAncestor(state, head, 0, MARK_NODE_NAMES)
+    span !== null &&
+    hasMarker(state.sliceDoc(state.selection.main.head, span.to), marker)
   );
 }
 
@@ -45,7 +59,7 @@ export function isInSuspendedSpan(state: EditorState, marker: string): boolean {
   );
 }
 
-/** The range runs from the end of a span's text to the end of its closing `markers`. */
+/** The range runs from the end of a span's text to the end of its closing `markers`. An empty span keeps no markers. */
 interface SpanEnding extends TextRange {
   markers: string;
 }
@@ -55,6 +69,10 @@ export function findSpanEnding(state: EditorState): SpanEnding | null {
   const { head, empty } = state.selection.main;
   if (!empty) {
     return null;
+  }
+  const emptySpan = findEmptySpan(state);
+  if (emptySpan) {
+    return { ...emptySpan, markers: '' };
   }
   if (EMPHASIS_MARKERS.some(marker => isInSuspendedSpan(state, marker))) {
     const lineFrom = state.doc.lineAt(head).from;

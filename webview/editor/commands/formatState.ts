@@ -10,14 +10,17 @@ import { canChangeIndent } from './indentation';
 import {
   BOLD,
   CODE,
-  isInLiteralBlock,
   isStyleActive,
   ITALIC,
   STRIKETHROUGH,
 } from './inlineStyles';
 import { getListKind, parseLinePrefix } from './linePrefix';
 import { findSelectedLink } from './links';
-import { findEnclosingNode, findTableNode } from './syntaxContext';
+import {
+  findEnclosingNode,
+  findTableNode,
+  isInLiteralBlock,
+} from './syntaxContext';
 
 type CommandFlags = Partial<Record<EditorCommand, boolean>>;
 

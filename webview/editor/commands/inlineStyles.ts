@@ -17,7 +17,7 @@ import { listLineSegments, listTargetRanges } from './inlineRanges';
 import {
   findAncestor,
   findEnclosingNode,
-  findLiteralBlock,
+  isInLiteralBlock,
 } from './syntaxContext';
 
 export const BOLD: InlineStyle = { nodeName: 'StrongEmphasis', marker: '**' };
@@ -94,17 +94,6 @@ function planStyleStart(
         changes: { from: head, insert: style.marker.repeat(2) },
         selection: { anchor: head + style.marker.length },
       };
-}
-
-/** Alone on a line, the empty spans "****" and "~~~~" parse as a rule and a code fence. They do not count. */
-export function isInLiteralBlock(state: EditorState): boolean {
-  const { from, to } = state.selection.main;
-  const block = findLiteralBlock(state, state.doc.lineAt(from));
-  return (
-    block !== null &&
-    block.to >= to &&
-    ![BOLD, STRIKETHROUGH].some(({ marker }) => isInEmptySpan(state, marker))
-  );
 }
 
 export function planStyleToggle(

@@ -1,7 +1,11 @@
 import type { EditorState, Text, TransactionSpec } from '@codemirror/state';
 import { createCodeFence } from './inlineMarkers';
-import { isInLiteralBlock } from './inlineStyles';
-import { findAncestor, findLiteralBlock, isProseLine } from './syntaxContext';
+import {
+  findAncestor,
+  findLiteralBlock,
+  isInLiteralBlock,
+  isProseLine,
+} from './syntaxContext';
 
 const MULTILINE_BLOCK_NAMES = [
   'Paragraph',

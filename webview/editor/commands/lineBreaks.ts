@@ -1,5 +1,5 @@
 import { EditorState, type TransactionSpec } from '@codemirror/state';
-import { findSpanEnding } from './caretSpans';
+import { findEmptySpan, findSpanEnding } from './caretSpans';
 import {
   getContentIndent,
   getNextListMarker,
@@ -104,8 +104,12 @@ export function planContinuationLine(
     : null;
 }
 
-/** Plans Backspace directly after a list or quote marker, which deletes the whole marker. */
+/** Plans Backspace in an empty span or directly after a list or quote marker, which deletes whole markers. */
 export function planMarkerDeletion(state: EditorState): TransactionSpec | null {
+  const emptySpan = findEmptySpan(state);
+  if (emptySpan) {
+    return { changes: emptySpan };
+  }
   const { head, empty } = state.selection.main;
   const line = state.doc.lineAt(head);
   const { quote, listMarker, indentFrom, listFrom, headingFrom } =

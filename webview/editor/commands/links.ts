@@ -6,9 +6,12 @@ import {
   expandOverNodes,
   listTargetRanges,
 } from './inlineRanges';
-import { isInLiteralBlock } from './inlineStyles';
 import { getSingleChange } from './singleChange';
-import { findEnclosingNode, listTouchingNodes } from './syntaxContext';
+import {
+  findEnclosingNode,
+  isInLiteralBlock,
+  listTouchingNodes,
+} from './syntaxContext';
 
 const URL_PATTERN = /^(?:https?:\/\/|mailto:)[^\s<>]+$/i;
 

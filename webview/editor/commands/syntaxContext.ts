@@ -67,11 +67,26 @@ export function listTouchingNodes(
   return nodes;
 }
 
+/** Ignores the rule or code fence that an empty span at the caret, "****" or "~~~~", parses as. */
 export function findLiteralBlock(
   state: EditorState,
   line: Line,
 ): SyntaxNode | null {
-  return findAncestor(state, line.to, -1, LITERAL_BLOCK_NAMES);
+  const block = findAncestor(state, line.to, -1, LITERAL_BLOCK_NAMES);
+  const { head } = state.selection.main;
+  const isEmptySpan =
+    block !== null &&
+    line.from <= block.from &&
+    block.from < head &&
+    head < line.to &&
+    ['****', '~~~~'].includes(state.sliceDoc(head - 2, head + 2));
+  return isEmptySpan ? null : block;
+}
+
+export function isInLiteralBlock(state: EditorState): boolean {
+  const { from, to } = state.selection.main;
+  const block = findLiteralBlock(state, state.doc.lineAt(from));
+  return block !== null && block.to >= to;
 }
 
 export function findTableNode(
