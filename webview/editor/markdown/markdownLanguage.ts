@@ -6,7 +6,7 @@ import { tableSyntax } from '../table/tableSyntax';
 import { emptyMarkup } from './emptyMarkup';
 import { footnoteSyntax } from './footnoteSyntax';
 import { frontMatterSyntax } from './frontMatterSyntax';
-import { lookahead } from './lookahead';
+import { lookahead, LookaheadParser } from './lookahead';
 import { mathSyntax } from './mathSyntax';
 import { containerDepthLimit, limitInlineLength } from './parserLimits';
 import { plainWords } from './plainWords';
@@ -37,5 +37,5 @@ export const markdownParser = parser.configure([
 /** The syntax tree alone. `markdown()` would add key bindings and the HTML, CSS and JavaScript parsers. */
 export const markdownLanguage: Extension = new Language(
   languageData,
-  markdownParser,
+  new LookaheadParser(markdownParser),
 );

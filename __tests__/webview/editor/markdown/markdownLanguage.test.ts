@@ -1,4 +1,6 @@
+import { syntaxTree } from '@codemirror/language';
 import fc from 'fast-check';
+import { TestEditor } from '../../../../test/TestEditor';
 import { markdownParser } from '../../../../webview/editor/markdown/markdownLanguage';
 
 function listSources(text, nodeName) {
@@ -38,6 +40,22 @@ it.each([
 ])('finds no %s in %j', (nodeName, text) => {
   expect(listSources(text, nodeName)).toEqual([]);
 });
+
+it.each([
+  ['BlockMath', 'Text\n\n$$', '$$'],
+  ['BlockMath', 'Text\n$$', '$$'],
+  ['FrontMatter', '---', '---'],
+  ['FencedCode', '~~~~', '~~~~'],
+])(
+  'finds %s when %j is closed after blank lines',
+  (nodeName, opening, closing) => {
+    const editor = new TestEditor(`${opening}\n${'a: 1\n\n'.repeat(50)}‸`);
+
+    editor.dispatch(editor.state.replaceSelection(closing));
+
+    expect(syntaxTree(editor.state).topNode.lastChild.name).toBe(nodeName);
+  },
+);
 
 it('bounds the depth of the tree', () => {
   const quotes = listSources(`${'>'.repeat(50_000)} deep`, 'Blockquote');
