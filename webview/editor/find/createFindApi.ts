@@ -1,8 +1,9 @@
 import { isolateHistory } from '@codemirror/commands';
-import { EditorSelection } from '@codemirror/state';
+import { ChangeSet, EditorSelection } from '@codemirror/state';
 import { EditorView } from '@codemirror/view';
 import type { FindApi, FindDirection } from '../../../src/bridge/findApi';
 import type { TextChange } from '../../../src/text/textChange';
+import { listReplacementRepairs } from '../table/replacementRepair';
 import { getMatchIndex, hasCurrentMatch, setMatchIndex } from './findState';
 import { MatchIndex } from './MatchIndex';
 import type { Match } from './matchPattern';
@@ -11,7 +12,7 @@ const MAX_SUGGESTED_QUERY_LENGTH = 200;
 
 /**
  * Joins the matches of a line into one change, which makes a frequent query several times cheaper.
- * No change spans a line break, because the file's own terminator would be lost.
+ * No change spans a line break or a pipe: the file's own terminator or a cell's range would be lost.
  */
 function listLineChanges(
   text: string,
@@ -22,7 +23,7 @@ function listLineChanges(
   for (const { from, to } of matches) {
     const previous = changes.at(-1);
     const gap = text.slice(previous?.to, from);
-    if (previous && !gap.includes('\n')) {
+    if (previous && !/[\n|]/.test(gap)) {
       previous.insert += gap + replacement;
       previous.to = to;
     } else {
@@ -32,7 +33,7 @@ function listLineChanges(
   return changes;
 }
 
-// Transactions here skip the filters: a table's would move the selection off a match, or escape a replacement.
+// Transactions here skip the filters: a table's would move the selection off a match, or refuse to replace a border.
 export function createFindApi(
   view: Pick<EditorView, 'state' | 'dispatch'>,
 ): FindApi {
@@ -60,11 +61,23 @@ export function createFindApi(
     }
   }
 
-  function applyChanges(textChanges: TextChange[]): void {
-    const changes = view.state.changes(textChanges);
+  function replaceMatches(matches: Match[], replacement: string): void {
+    const { state } = view;
+    const replacements = state.changes(
+      listLineChanges(state.doc.toString(), matches, replacement),
+    );
+    const repairs = listReplacementRepairs(
+      state,
+      matches,
+      replacement,
+      replacements,
+    );
+    const changes = replacements.compose(
+      ChangeSet.of(repairs, replacements.newLength),
+    );
     view.dispatch({
       changes,
-      selection: { anchor: changes.mapPos(view.state.selection.main.to) },
+      selection: { anchor: changes.mapPos(state.selection.main.to) },
       annotations: isolateHistory.of('full'),
       userEvent: 'input.replace',
       filter: false,
@@ -96,8 +109,8 @@ export function createFindApi(
     replaceMatch: replacement => {
       const { from, to } = view.state.selection.main;
       if (hasCurrentMatch(view.state)) {
-        applyChanges([{ from, to, insert: replacement }]);
-        selectMatchFrom(from + replacement.length, 'next');
+        replaceMatches([{ from, to }], replacement);
+        selectMatchFrom(view.state.selection.main.head, 'next');
       } else {
         selectMatchFrom(from, 'next');
       }
@@ -106,7 +119,7 @@ export function createFindApi(
       const { doc } = view.state;
       const matches =
         getMatchIndex(view.state)?.listMatches(doc, 0, doc.length) ?? [];
-      applyChanges(listLineChanges(doc.toString(), matches, replacement));
+      replaceMatches(matches, replacement);
       return matches.length;
     },
   };

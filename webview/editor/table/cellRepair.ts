@@ -1,4 +1,9 @@
-import type { ChangeDesc, Text } from '@codemirror/state';
+import type {
+  ChangeDesc,
+  ChangeSpec,
+  EditorState,
+  Text,
+} from '@codemirror/state';
 import type { TextChange } from '../../../src/text/textChange';
 import { unescapedPipes, type Cell } from './tableRow';
 
@@ -41,4 +46,21 @@ export function listCellRepairs(doc: Text, cell: EditedCell): TextChange[] {
     insertText(cell.to, ' |');
   }
   return repairs;
+}
+
+/** Returns the repairs that `editedCells` need after `changeSpec`, with offsets into the changed text. */
+export function listEditRepairs(
+  state: EditorState,
+  changeSpec: ChangeSpec,
+  editedCells: EditedCell[],
+): TextChange[] {
+  if (editedCells.length === 0) {
+    return [];
+  }
+  const distinctCells = new Map(editedCells.map(cell => [cell.from, cell]));
+  const changes = state.changes(changeSpec);
+  const doc = changes.apply(state.doc);
+  return [...distinctCells.values()].flatMap(cell =>
+    listCellRepairs(doc, mapEditedCell(cell, changes)),
+  );
 }

@@ -7,7 +7,7 @@ import {
 import type { TextChange } from '../../../src/text/textChange';
 import { listChanges } from '../listChanges';
 import { protectBorders, type SafeChange } from './borderProtection';
-import { listCellRepairs, mapEditedCell } from './cellRepair';
+import { listEditRepairs } from './cellRepair';
 import { findComposedCell } from './compositionRepair';
 import { createEnterSpec } from './enterKey';
 import { structuralEdit } from './tableCommands';
@@ -57,23 +57,6 @@ function replaceChanges(
   };
 }
 
-function repairCells(
-  state: EditorState,
-  safeChanges: SafeChange[],
-): TextChange[] {
-  const cells = new Map(
-    safeChanges.flatMap(({ cell }) => (cell ? [[cell.from, cell]] : [])),
-  );
-  if (cells.size === 0) {
-    return [];
-  }
-  const changes = state.changes(safeChanges);
-  const doc = changes.apply(state.doc);
-  return [...cells.values()].flatMap(cell =>
-    listCellRepairs(doc, mapEditedCell(cell, changes)),
-  );
-}
-
 function areChangesEqual(left: TextChange[], right: TextChange[]): boolean {
   return (
     left.length === right.length &&
@@ -110,7 +93,11 @@ export const editRules: Extension = EditorState.transactionFilter.of(
     const spec = areChangesEqual(changes, safeChanges)
       ? transaction
       : replaceChanges(transaction, safeChanges);
-    const repairs = repairCells(state, safeChanges);
+    const repairs = listEditRepairs(
+      state,
+      safeChanges,
+      safeChanges.flatMap(({ cell }) => cell ?? []),
+    );
     return repairs.length > 0
       ? [spec, { changes: repairs, sequential: true }]
       : spec;

@@ -6,6 +6,7 @@ import { editRules } from './editRules';
 import { exitButton } from './exitButton';
 import { gridView } from './gridView';
 import { inputPreparation } from './inputPreparation';
+import { isGridEnabled } from './replacementRepair';
 import { scrollRestoration } from './scrollRestoration';
 import { tableKeymap } from './tableKeymap';
 import './table.css';
@@ -14,6 +15,7 @@ import './table.css';
 export const tableGrid: Extension = [
   // The highest precedence nests innermost, so a hidden backslash does not split a code span.
   Prec.highest(gridView),
+  isGridEnabled.of(true),
   activeCell,
   scrollRestoration,
   exitButton,
