@@ -1,6 +1,7 @@
 import { Decoration } from '@codemirror/view';
 import type { SyntaxNode } from '@lezer/common';
 import { renderMath } from '../../../content/math';
+import { findEnclosingNode } from '../../markdown/findEnclosingNode';
 import { BlockPreviewWidget } from '../BlockPreviewWidget';
 import type { DecorationBuilder, NodeDecorators } from '../DecorationBuilder';
 import { addRawBlock } from '../rawBlock';
@@ -11,7 +12,7 @@ const mathSource = Decoration.mark({
   attributes: { spellcheck: 'false' },
 });
 
-/** Returns the TeX between the delimiters, without the markers of an enclosing quote. */
+/** Returns the TeX between the delimiters, without a quote's markers or a table's pipe escapes. */
 function getSource(node: SyntaxNode, builder: DecorationBuilder): string {
   let source = '';
   for (
@@ -21,7 +22,9 @@ function getSource(node: SyntaxNode, builder: DecorationBuilder): string {
   ) {
     source += builder.state.sliceDoc(child.to, child.nextSibling.from);
   }
-  return source;
+  return findEnclosingNode(builder.state, node.from, ['Table'])
+    ? source.replaceAll('\\|', '|')
+    : source;
 }
 
 export const math: NodeDecorators = {
@@ -45,10 +48,13 @@ export const math: NodeDecorators = {
       }
       return;
     }
-    const text = builder.getText(node);
+    const isDisplay = builder.getText(node).startsWith('$$');
+    const marker = isDisplay ? '$$' : '$';
     const source = getSource(node, builder);
-    const widget = new RenderedWidget('cm-inlineMath', text, element =>
-      renderMath(element, source, text.startsWith('$$')),
+    const widget = new RenderedWidget(
+      'cm-inlineMath',
+      marker + source + marker,
+      element => renderMath(element, source, isDisplay),
     );
     builder.addWidget(node.from, widget, 1);
     builder.addSyntax(node, node);
