@@ -20,6 +20,8 @@ interface BlockTemplate {
   before: string;
   selected: string;
   after: string;
+  /** A fenced block that would end the document gets a line below it, where a tap leaves it. */
+  isFenced?: boolean;
 }
 
 function hasTextOnLine(doc: Text, lineNumber: number): boolean {
@@ -33,7 +35,7 @@ function hasTextOnLine(doc: Text, lineNumber: number): boolean {
 /** Inserts a block on the caret's empty line or after the caret's block, with a blank line on each side. */
 function planBlockInsertion(
   state: EditorState,
-  { before, selected, after }: BlockTemplate,
+  { before, selected, after, isFenced }: BlockTemplate,
 ): TransactionSpec {
   const { doc } = state;
   const caretLine = doc.lineAt(state.selection.main.to);
@@ -48,7 +50,12 @@ function planBlockInsertion(
   } else if (line.length > 0 || hasTextOnLine(doc, line.number - 1)) {
     leading = '\n';
   }
-  const trailing = hasTextOnLine(doc, line.number + 1) ? '\n' : '';
+  let trailing = '';
+  if (hasTextOnLine(doc, line.number + 1)) {
+    trailing = '\n';
+  } else if (isFenced && line.number === doc.lines) {
+    trailing = '\n\n';
+  }
   const anchor = line.to + leading.length + before.length;
   return {
     changes: {
@@ -68,7 +75,12 @@ function planFencedBlock(state: EditorState, fence: string): TransactionSpec {
   const before = `${fence}\n`;
   const after = `\n${fence}`;
   if (empty || !isProseLine(state, doc.lineAt(from))) {
-    return planBlockInsertion(state, { before, selected: '', after });
+    return planBlockInsertion(state, {
+      before,
+      selected: '',
+      after,
+      isFenced: true,
+    });
   }
   return {
     changes: [
@@ -100,6 +112,7 @@ export function planDiagram(state: EditorState): TransactionSpec {
     before: '```mermaid\nflowchart TD\n  ',
     selected: 'Start --> Finish',
     after: '\n```',
+    isFenced: true,
   });
 }
 

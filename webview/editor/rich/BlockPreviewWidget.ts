@@ -1,3 +1,4 @@
+import type { EditorState } from '@codemirror/state';
 import type { EditorView } from '@codemirror/view';
 import { RenderedWidget } from './RenderedWidget';
 
@@ -13,6 +14,18 @@ export class BlockPreviewWidget extends RenderedWidget {
     renderContent: (element: HTMLElement) => Promise<void>,
   ) {
     super('cm-blockPreview', source, renderContent);
+  }
+
+  /** Returns the end of the source. Text typed after the closing delimiter would reopen the block. */
+  protected override getCaretOffset(
+    { doc }: EditorState,
+    widgetOffset: number,
+  ): number {
+    const { from, text } = doc.lineAt(widgetOffset);
+    const isDelimiterLine = /^[\s>]*[$`~]+\s*$/.test(text);
+    return isDelimiterLine
+      ? from - 1
+      : from + text.replace(/\$\$\s*$/, '').length;
   }
 
   override updateDOM(element: HTMLElement, view: EditorView): boolean {

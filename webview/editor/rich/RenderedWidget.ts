@@ -1,3 +1,4 @@
+import type { EditorState } from '@codemirror/state';
 import { WidgetType, type EditorView } from '@codemirror/view';
 import { createElement } from '../../content/createElement';
 
@@ -15,6 +16,10 @@ export class RenderedWidget extends WidgetType {
     return other.className === this.className && other.source === this.source;
   }
 
+  protected getCaretOffset(_state: EditorState, widgetOffset: number): number {
+    return widgetOffset;
+  }
+
   toDOM(view: EditorView): HTMLElement {
     const content = document.createElement('span');
     const element = createElement('span', this.className, content);
@@ -23,7 +28,9 @@ export class RenderedWidget extends WidgetType {
       // A link inside a diagram must not navigate the page.
       event.preventDefault();
       view.dispatch({
-        selection: { anchor: view.posAtDOM(element) },
+        selection: {
+          anchor: this.getCaretOffset(view.state, view.posAtDOM(element)),
+        },
         userEvent: 'select.pointer',
       });
       view.focus();

@@ -7,9 +7,12 @@ const { insertCodeBlock, insertFootnote, insertMath, insertRule, undo } =
 describe('blocks', () => {
   it.each([
     ['insertTable', '| «Column 1» | Column 2 |\n| --- | --- |\n|  |  |'],
-    ['insertCodeBlock', '```\n‸\n```'],
-    ['insertMath', '$$\n‸\n$$'],
-    ['insertDiagram', '```mermaid\nflowchart TD\n  «Start --> Finish»\n```'],
+    ['insertCodeBlock', '```\n‸\n```\n\n'],
+    ['insertMath', '$$\n‸\n$$\n\n'],
+    [
+      'insertDiagram',
+      '```mermaid\nflowchart TD\n  «Start --> Finish»\n```\n\n',
+    ],
     ['insertRule', '---\n\n‸'],
   ])('%s selects the part to type', (name, expectedBlock) => {
     expect(applyCommands('a‸', editorCommands[name])).toBe(
@@ -18,7 +21,7 @@ describe('blocks', () => {
   });
 
   it.each([
-    ['‸', '$$\n‸\n$$'],
+    ['‸', '$$\n‸\n$$\n\n'],
     ['a\n‸\nb', 'a\n\n$$\n‸\n$$\n\nb'],
     ['a\n\n‸\n\nb', 'a\n\n$$\n‸\n$$\n\nb'],
   ])('adds only the missing blank lines in %j', (input, expected) => {
@@ -29,7 +32,7 @@ describe('blocks', () => {
     'does not split the block %j',
     input => {
       expect(applyCommands(input, insertMath)).toBe(
-        `${input.replace('‸', '')}\n\n$$\n‸\n$$`,
+        `${input.replace('‸', '')}\n\n$$\n‸\n$$\n\n`,
       );
     },
   );
