@@ -76,11 +76,11 @@ export const TEXT_ITEMS: ToolbarItem[] = [
   REDO_ITEM,
 ];
 
-/** The symbols that LaTeX needs most, which a phone's keyboard keeps two layers deep. */
+/** Starts with the symbols that LaTeX needs most, which a phone's keyboard keeps two layers deep. */
 export const MATH_ITEMS: ToolbarItem[] = [
   ...['\\', '{', '}', '^', '_'].map(label => ({
     type: 'symbol' as const,
     label,
   })),
-  REDO_ITEM,
+  ...TEXT_ITEMS,
 ];

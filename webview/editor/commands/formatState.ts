@@ -22,10 +22,27 @@ import {
   isInLiteralBlock,
 } from './syntaxContext';
 
+// A digit after the dollar sign makes a price, and a space a plain symbol.
+const UNFINISHED_MATH = /(?:^|[\s(])\$(?![\d\s])[^$`]*$/;
+const MAX_UNFINISHED_MATH_LENGTH = 200;
+
 type CommandFlags = Partial<Record<EditorCommand, boolean>>;
 
 function listFlaggedCommands(flags: CommandFlags): EditorCommand[] {
   return (Object.keys(flags) as EditorCommand[]).filter(name => flags[name]);
+}
+
+/** Returns whether the caret ends an inline formula that the parser does not yet see as one. */
+function isInUnfinishedMath(state: EditorState): boolean {
+  const { head, empty } = state.selection.main;
+  const line = state.doc.lineAt(head);
+  const from = Math.max(line.from, head - MAX_UNFINISHED_MATH_LENGTH);
+  return (
+    empty &&
+    (head === line.to || state.sliceDoc(head, head + 1) === '$') &&
+    UNFINISHED_MATH.test(state.sliceDoc(from, head)) &&
+    !isInLiteralBlock(state)
+  );
 }
 
 function getContext(state: EditorState): FormatState['context'] {
@@ -33,9 +50,10 @@ function getContext(state: EditorState): FormatState['context'] {
   if (findEnclosingNode(state, selection, ['InlineMath', 'BlockMath'])) {
     return 'math';
   }
-  return findTableNode(state, state.doc.lineAt(selection.head))
-    ? 'table'
-    : 'text';
+  if (findTableNode(state, state.doc.lineAt(selection.head))) {
+    return 'table';
+  }
+  return isInUnfinishedMath(state) ? 'math' : 'text';
 }
 
 /** Reads the first selected line only, so that a selection of any size costs the same. */

@@ -30,7 +30,14 @@ it.each([
 it.each([
   ['$a‸$', 'math'],
   ['$$\n‸\n$$', 'math'],
+  ['Let $‸', 'math'],
+  ['$a$ and $b + ‸', 'math'],
+  ['$a + ‸$', 'math'],
   ['$a$‸', 'text'],
+  ['$a$ and‸', 'text'],
+  ['It costs $12‸', 'text'],
+  ['Run `echo $a`‸', 'text'],
+  ['```\necho $a‸\n```', 'text'],
   ['$12‸ and $8', 'text'],
   ['| a |\n| - |\n| ‸ |', 'table'],
 ])('finds the context of %j', (input, expectedContext) => {
