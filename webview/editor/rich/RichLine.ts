@@ -4,6 +4,13 @@ import type { SyntaxNode } from '@lezer/common';
 
 /** In rem. Deeper nesting would leave no room for text on a phone. */
 const MAX_INDENT = 10;
+const MAX_SAMPLE_LINE_LENGTH = 20;
+
+/**
+ * CodeMirror takes its default line height from the first short line of undecorated text, and drops
+ * every measured height when that changes. A code line as the sample would make the viewport oscillate.
+ */
+const sampleExclusion = Decoration.mark({});
 
 const lineDecorationCache = new Map<string, Decoration>();
 
@@ -65,9 +72,20 @@ export class RichLine {
   }
 
   listRanges(): Range<Decoration>[] {
-    return this.className || this.indent > 0
-      ? [this.getLineDecoration().range(this.source.from), ...this.prefixRanges]
-      : this.prefixRanges;
+    if (!this.className && this.indent === 0) {
+      return this.prefixRanges;
+    }
+    const { from, to, length } = this.source;
+    const isSampleCandidate =
+      this.prefixRanges.length === 0 &&
+      length > 0 &&
+      length <= MAX_SAMPLE_LINE_LENGTH;
+    return [
+      this.getLineDecoration().range(from),
+      ...(isSampleCandidate
+        ? [sampleExclusion.range(from, to)]
+        : this.prefixRanges),
+    ];
   }
 
   private getLineDecoration(): Decoration {
