@@ -1,6 +1,6 @@
 import { RangeSetBuilder, type Extension } from '@codemirror/state';
 import { Decoration, EditorView, type DecorationSet } from '@codemirror/view';
-import { findEnclosingNode } from './markdown/findEnclosingNode';
+import { findTouchingNode } from './markdown/syntaxContext';
 import { createDecorationPlugin } from './rich/updatePolicy';
 
 // `dir="auto"` would take the "x" of a checked task for the first letter.
@@ -16,7 +16,7 @@ function markRightToLeftLines({ state, viewport }: EditorView): DecorationSet {
     const { from, to, text } = state.doc.lineAt(offset);
     if (
       RIGHT_TO_LEFT_START.test(text) &&
-      !findEnclosingNode(state, to, LEFT_TO_RIGHT_BLOCKS)
+      !findTouchingNode(state, to, LEFT_TO_RIGHT_BLOCKS)
     ) {
       builder.add(from, from, rightToLeftLine);
     }

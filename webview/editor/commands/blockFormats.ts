@@ -5,6 +5,11 @@ import type {
 } from '@codemirror/state';
 import type { SyntaxNode } from '@lezer/common';
 import type { TextChange } from '../../../src/text/textChange';
+import {
+  findAncestor,
+  isProseLine,
+  listSelectedLines,
+} from '../markdown/syntaxContext';
 import { planMarkerChanges } from './createCommand';
 import {
   getIndentWidth,
@@ -18,7 +23,6 @@ import {
   type ListKind,
 } from './linePrefix';
 import { findPreviousSibling, listNestedLines } from './listStructure';
-import { findAncestor, isProseLine, listSelectedLines } from './syntaxContext';
 
 /** Returns the selected prose lines. A blank line counts only if it is the whole selection. */
 function listTargetLines(state: EditorState): LinePrefix[] {

@@ -1,10 +1,10 @@
 import type { EditorState } from '@codemirror/state';
-import { INLINE_NODE_NAMES } from './inlineRanges';
 import {
   findAncestor,
   isInLiteralBlock,
   type TextRange,
-} from './syntaxContext';
+} from '../markdown/syntaxContext';
+import { INLINE_NODE_NAMES } from './inlineRanges';
 
 const EMPHASIS_MARKERS = ['**', '*', '~~'];
 const MARK_NODE_NAMES = ['EmphasisMark', 'StrikethroughMark'];

@@ -4,6 +4,11 @@ import type {
   EditorCommand,
   FormatState,
 } from '../../../src/bridge/formattingApi';
+import {
+  findEnclosingNode,
+  findTableNode,
+  isInLiteralBlock,
+} from '../markdown/syntaxContext';
 import { findCell } from '../table/tableModel';
 import { getHeadingLevel } from './blockFormats';
 import { canChangeIndent } from './indentation';
@@ -16,11 +21,6 @@ import {
 } from './inlineStyles';
 import { getListKind, parseLinePrefix } from './linePrefix';
 import { findSelectedLink } from './links';
-import {
-  findEnclosingNode,
-  findTableNode,
-  isInLiteralBlock,
-} from './syntaxContext';
 
 // A digit after the dollar sign makes a price, and a space a plain symbol.
 const UNFINISHED_MATH = /(?:^|[\s(])\$(?![\d\s])[^$`]*$/;

@@ -5,6 +5,11 @@ import type {
   StateCommand,
   TransactionSpec,
 } from '@codemirror/state';
+import {
+  findAncestor,
+  isProseLine,
+  listSelectedLines,
+} from '../markdown/syntaxContext';
 import { createCommand, planMarkerChanges } from './createCommand';
 import {
   getContentIndent,
@@ -21,7 +26,6 @@ import {
   listNestedLines,
   type NestedLine,
 } from './listStructure';
-import { findAncestor, isProseLine, listSelectedLines } from './syntaxContext';
 
 /** Returns the list item on whose first line the selection starts. */
 function findSelectedItem(state: EditorState): LinePrefix | null {

@@ -1,7 +1,7 @@
 import type { ChangeSpec, EditorState } from '@codemirror/state';
 import type { SyntaxNode } from '@lezer/common';
+import { listTouchingNodes, type TextRange } from '../markdown/syntaxContext';
 import { expandOverNodes, trimRange } from './inlineRanges';
-import { listTouchingNodes, type TextRange } from './syntaxContext';
 
 export interface InlineStyle {
   nodeName: string;

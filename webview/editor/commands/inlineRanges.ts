@@ -1,5 +1,4 @@
 import type { EditorState, Line } from '@codemirror/state';
-import { parseLinePrefix } from './linePrefix';
 import {
   findAncestor,
   findEnclosingNode,
@@ -8,7 +7,8 @@ import {
   listSelectedLines,
   listTouchingNodes,
   type TextRange,
-} from './syntaxContext';
+} from '../markdown/syntaxContext';
+import { parseLinePrefix } from './linePrefix';
 
 /** Inline nodes that a marker cannot go into. */
 export const ATOMIC_NODE_NAMES = [

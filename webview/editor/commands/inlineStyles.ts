@@ -1,5 +1,10 @@
 import type { EditorState, TransactionSpec } from '@codemirror/state';
 import {
+  findAncestor,
+  findEnclosingNode,
+  isInLiteralBlock,
+} from '../markdown/syntaxContext';
+import {
   findSpanEnding,
   getMarkerRun,
   isInEmptySpan,
@@ -14,11 +19,6 @@ import {
   type InlineStyle,
 } from './inlineMarkers';
 import { listLineSegments, listTargetRanges } from './inlineRanges';
-import {
-  findAncestor,
-  findEnclosingNode,
-  isInLiteralBlock,
-} from './syntaxContext';
 
 export const BOLD: InlineStyle = { nodeName: 'StrongEmphasis', marker: '**' };
 export const ITALIC: InlineStyle = { nodeName: 'Emphasis', marker: '*' };

@@ -1,11 +1,11 @@
 import type { EditorState, Text, TransactionSpec } from '@codemirror/state';
-import { createCodeFence } from './inlineMarkers';
 import {
   findAncestor,
   findLiteralBlock,
   isInLiteralBlock,
   isProseLine,
-} from './syntaxContext';
+} from '../markdown/syntaxContext';
+import { createCodeFence } from './inlineMarkers';
 
 const MULTILINE_BLOCK_NAMES = [
   'Paragraph',

@@ -1,4 +1,10 @@
 import { EditorState, type TransactionSpec } from '@codemirror/state';
+import {
+  findLiteralBlock,
+  findTableNode,
+  isProseLine,
+  type TextRange,
+} from '../markdown/syntaxContext';
 import { findEmptySpan, findSpanEnding } from './caretSpans';
 import {
   getContentIndent,
@@ -10,12 +16,6 @@ import {
 } from './linePrefix';
 import { findParentItem, findPreviousSibling } from './listStructure';
 import { getSingleChange } from './singleChange';
-import {
-  findLiteralBlock,
-  findTableNode,
-  isProseLine,
-  type TextRange,
-} from './syntaxContext';
 
 function planReplacement(
   { from, to }: TextRange,

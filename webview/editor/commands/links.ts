@@ -1,5 +1,10 @@
 import { EditorState, type TransactionSpec } from '@codemirror/state';
 import type { SyntaxNode } from '@lezer/common';
+import {
+  findEnclosingNode,
+  isInLiteralBlock,
+  listTouchingNodes,
+} from '../markdown/syntaxContext';
 import { planMarkerChanges } from './createCommand';
 import {
   ATOMIC_NODE_NAMES,
@@ -7,11 +12,6 @@ import {
   listTargetRanges,
 } from './inlineRanges';
 import { getSingleChange } from './singleChange';
-import {
-  findEnclosingNode,
-  isInLiteralBlock,
-  listTouchingNodes,
-} from './syntaxContext';
 
 const URL_PATTERN = /^(?:https?:\/\/|mailto:)[^\s<>]+$/i;
 

@@ -10,7 +10,7 @@ import {
 import type { Extension } from '@codemirror/state';
 import { EditorView } from '@codemirror/view';
 import type { EditorHostApi } from '../../../src/bridge/editorApi';
-import { findEnclosingNode } from '../markdown/findEnclosingNode';
+import { findTouchingNode } from '../markdown/syntaxContext';
 
 const OPEN_WIKI_LINK = /\[\[[^[\]|#]*$/;
 const PARTIAL_TARGET = /^[^[\]|#]*$/;
@@ -63,10 +63,7 @@ export function createNoteCompletion(
     context: CompletionContext,
   ): Promise<CompletionResult | null> {
     const match = context.matchBefore(OPEN_WIKI_LINK);
-    if (
-      !match ||
-      findEnclosingNode(context.state, context.pos, LITERAL_NODES)
-    ) {
+    if (!match || findTouchingNode(context.state, context.pos, LITERAL_NODES)) {
       return null;
     }
     const suggestions = await listNoteSuggestions();

@@ -2,7 +2,7 @@ import type { EditorState } from '@codemirror/state';
 import type { SyntaxNode } from '@lezer/common';
 import type { LinkReference } from '../../../src/bridge/pageApi';
 import { matchWikiLink } from '../../content/wikiLinkSyntax';
-import { findEnclosingNode } from '../markdown/findEnclosingNode';
+import { findTouchingNode } from '../markdown/syntaxContext';
 import { unescapeText } from '../markdown/unescapeText';
 import { findDefinedDestination } from './linkDefinitions';
 
@@ -58,8 +58,8 @@ export function findLinkReference(
   offset: number,
 ): LinkReference | null {
   const node =
-    findEnclosingNode(state, offset, ['Link', 'WikiLink', 'WikiEmbed']) ??
-    findEnclosingNode(state, offset, ['URL']);
+    findTouchingNode(state, offset, ['Link', 'WikiLink', 'WikiEmbed']) ??
+    findTouchingNode(state, offset, ['URL']);
   if (!node || node.parent?.name === 'Image') {
     return null;
   }

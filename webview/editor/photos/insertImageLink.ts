@@ -1,6 +1,6 @@
 import { isolateHistory } from '@codemirror/commands';
 import type { EditorState, TransactionSpec } from '@codemirror/state';
-import { findEnclosingNode } from '../markdown/findEnclosingNode';
+import { findTouchingNode } from '../markdown/syntaxContext';
 
 const SINGLE_LINE_CONTEXTS = ['Table', 'ListItem', 'Blockquote'];
 const RAW_BLOCKS = ['FencedCode', 'CodeBlock', 'BlockMath', 'FrontMatter'];
@@ -11,8 +11,8 @@ function planInsertion(
 ): { from: number; insert: string } {
   const { to: caret } = state.selection.main;
   const line = state.doc.lineAt(caret);
-  const rawBlock = findEnclosingNode(state, caret, RAW_BLOCKS);
-  if (!rawBlock && findEnclosingNode(state, caret, SINGLE_LINE_CONTEXTS)) {
+  const rawBlock = findTouchingNode(state, caret, RAW_BLOCKS);
+  if (!rawBlock && findTouchingNode(state, caret, SINGLE_LINE_CONTEXTS)) {
     return { from: caret, insert: link };
   }
   if (!rawBlock && caret === line.from) {

@@ -5,13 +5,9 @@ import {
   type WidgetType,
 } from '@codemirror/view';
 import type { SyntaxNode } from '@lezer/common';
+import type { TextRange } from '../markdown/syntaxContext';
 import { getRevealedOffset } from './revealedOffset';
 import { RichLine } from './RichLine';
-
-export interface TextRange {
-  from: number;
-  to: number;
-}
 
 /** One construct's functions, by the name of the syntax node that each decorates. */
 export type NodeDecorators = Record<

@@ -1,5 +1,6 @@
 import { syntaxTree } from '@codemirror/language';
 import type { EditorState } from '@codemirror/state';
+import type { TextRange } from '../markdown/syntaxContext';
 import { decorateBlankLines } from './constructs/blankLine';
 import { codeBlock } from './constructs/codeBlock';
 import { emphasis } from './constructs/emphasis';
@@ -17,11 +18,7 @@ import { math } from './constructs/math';
 import { quote } from './constructs/quote';
 import { task } from './constructs/task';
 import { wikiLink } from './constructs/wikiLink';
-import {
-  DecorationBuilder,
-  type NodeDecorators,
-  type TextRange,
-} from './DecorationBuilder';
+import { DecorationBuilder, type NodeDecorators } from './DecorationBuilder';
 
 const decorators: NodeDecorators = {
   ...codeBlock,

@@ -1,5 +1,5 @@
 import { Decoration } from '@codemirror/view';
-import { findEnclosingNode } from '../../markdown/findEnclosingNode';
+import { findTouchingNode } from '../../markdown/syntaxContext';
 import { unescapeText } from '../../markdown/unescapeText';
 import type { NodeDecorators } from '../DecorationBuilder';
 import { TextWidget } from '../TextWidget';
@@ -9,7 +9,7 @@ export const escape: NodeDecorators = {
     // The table grid hides this backslash itself, also at the caret.
     if (
       builder.getText(node) !== '\\|' ||
-      !findEnclosingNode(builder.state, node.from, ['Table'])
+      !findTouchingNode(builder.state, node.from, ['Table'])
     ) {
       builder.addSyntax({ from: node.from, to: node.from + 1 }, node);
     }

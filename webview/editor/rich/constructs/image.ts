@@ -1,11 +1,8 @@
 import { Facet } from '@codemirror/state';
 import type { ImageDescription, ImageRenderer } from '../../../content/image';
 import { readMarkdownLink } from '../../links/readLink';
-import type {
-  DecorationBuilder,
-  NodeDecorators,
-  TextRange,
-} from '../DecorationBuilder';
+import type { TextRange } from '../../markdown/syntaxContext';
+import type { DecorationBuilder, NodeDecorators } from '../DecorationBuilder';
 import { RenderedWidget } from '../RenderedWidget';
 
 /** The loaded document's image renderer. */

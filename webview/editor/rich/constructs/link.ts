@@ -1,10 +1,7 @@
 import { Decoration } from '@codemirror/view';
 import { readMarkdownLink } from '../../links/readLink';
-import type {
-  DecorationBuilder,
-  NodeDecorators,
-  TextRange,
-} from '../DecorationBuilder';
+import type { TextRange } from '../../markdown/syntaxContext';
+import type { DecorationBuilder, NodeDecorators } from '../DecorationBuilder';
 
 const linkMark = Decoration.mark({ class: 'cm-link' });
 

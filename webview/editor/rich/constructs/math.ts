@@ -1,7 +1,7 @@
 import { Decoration } from '@codemirror/view';
 import type { SyntaxNode } from '@lezer/common';
 import { renderMath } from '../../../content/math';
-import { findEnclosingNode } from '../../markdown/findEnclosingNode';
+import { findTouchingNode } from '../../markdown/syntaxContext';
 import { BlockPreviewWidget } from '../BlockPreviewWidget';
 import type { DecorationBuilder, NodeDecorators } from '../DecorationBuilder';
 import { addRawBlock } from '../rawBlock';
@@ -22,7 +22,7 @@ function getSource(node: SyntaxNode, builder: DecorationBuilder): string {
   ) {
     source += builder.state.sliceDoc(child.to, child.nextSibling.from);
   }
-  return findEnclosingNode(builder.state, node.from, ['Table'])
+  return findTouchingNode(builder.state, node.from, ['Table'])
     ? source.replaceAll('\\|', '|')
     : source;
 }

@@ -36,6 +36,18 @@ export function findAncestor(
   return node;
 }
 
+/** Returns the innermost node with a name in `names` that contains or touches `position`. */
+export function findTouchingNode(
+  state: EditorState,
+  position: number,
+  names: readonly string[],
+): SyntaxNode | null {
+  return (
+    findAncestor(state, position, -1, names) ??
+    findAncestor(state, position, 1, names)
+  );
+}
+
 /** Returns a node that covers `range`. An empty range at a node's edge is outside it. */
 export function findEnclosingNode(
   state: EditorState,
