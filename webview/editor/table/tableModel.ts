@@ -86,7 +86,7 @@ export function getRow(table: Table, rowIndex: number): Row {
 }
 
 /** The delimiter row counts as part of the header. */
-export function getRowIndexAt(table: Table, position: number): number {
+function getRowIndexAt(table: Table, position: number): number {
   const lineNumber = table.doc.lineAt(position).number;
   return Math.max(lineNumber - table.headerLineNumber - 1, 0);
 }
