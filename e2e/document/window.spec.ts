@@ -101,6 +101,18 @@ for (const [focusTarget, moveFocus] of Object.entries({
   });
 }
 
+test('the split layout collapses the sidebar on a tablet in portrait', async ({
+  app,
+  page,
+}) => {
+  await page.setViewportSize({ width: 768, height: 1024 });
+  await app.openNote('text');
+
+  await app.selectOption('Split');
+
+  await expect(app.getButton('Show sidebar')).toBeVisible();
+});
+
 test('dragging the divider resizes the panes', async ({ app, page }) => {
   await app.openNote('text');
   await app.selectOption('Split');

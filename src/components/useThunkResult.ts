@@ -3,7 +3,7 @@ import { useAppDispatch } from '../store/hooks';
 import type { AsyncAppThunk } from '../store/types';
 import { logFailure } from '../utils/logFailure';
 
-export type LoadState<Value> =
+type LoadState<Value> =
   | { status: 'loading' }
   | { status: 'failed' }
   | { status: 'loaded'; value: Value };

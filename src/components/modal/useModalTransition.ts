@@ -3,7 +3,7 @@ import { Animated, Platform } from 'react-native';
 import { animateValue, useMotionDuration } from '../../theme/motion';
 
 /** Closes the modal, then calls `onDismissed`. */
-export type DismissModal = (onDismissed?: () => void) => void;
+type DismissModal = (onDismissed?: () => void) => void;
 
 export interface ModalTransition {
   isVisible: boolean;
