@@ -115,3 +115,16 @@ test('encoding-utf8-bom: the first line is listed as a heading', async ({
     'AgendaH1',
   );
 });
+
+test('typing continues in a formula after a tap on its rendered result', async ({
+  app,
+}) => {
+  await app.openNote('$$\nx\n$$');
+  await app.editor.getByText('x', { exact: true }).first().tap();
+  await app.page.keyboard.press('End');
+
+  await app.editor.locator('.cm-blockPreview .katex').tap();
+  await app.page.keyboard.type('^2');
+
+  await app.expectFileText('$$\nx^2\n$$');
+});

@@ -24,6 +24,8 @@ export class RenderedWidget extends WidgetType {
     const content = document.createElement('span');
     const element = createElement('span', this.className, content);
     void this.renderContent(content).then(() => view.requestMeasure());
+    // The browser would move its selection into the widget, where typed text is discarded.
+    element.addEventListener('mousedown', event => event.preventDefault());
     element.addEventListener('click', event => {
       // A link inside a diagram must not navigate the page.
       event.preventDefault();
