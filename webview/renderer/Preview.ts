@@ -19,13 +19,20 @@ import {
 } from './tables/tableSorts';
 import { DocumentView } from './view/DocumentView';
 import { revealAnchor } from './view/revealAnchor';
-import { Viewport } from './view/Viewport';
+import { Viewport, type TextGrowth } from './view/Viewport';
 
 /** A longer text is rendered only where the reader goes, which bounds the size of the DOM. */
 const MAX_PRERENDERED_LENGTH = 300_000;
 const PRERENDER_DELAY_MS = 100;
 
 const keepLine: LineMapper = line => line;
+
+function getTextGrowth(oldText: string, newText: string): TextGrowth {
+  if (oldText === '' || newText.length <= oldText.length) {
+    return 'none';
+  }
+  return newText.startsWith(oldText) ? 'appended' : 'other';
+}
 
 /** The preview of one opened document. */
 export class Preview {
@@ -60,7 +67,7 @@ export class Preview {
     this.revision = revision;
     this.model = updateModel(previous, text);
     this.tableSorts = mapSorts(this.tableSorts, previous, this.model, mapLine);
-    this.updateView(mapLine, text.length > previous.text.length);
+    this.updateView(mapLine, getTextGrowth(previous.text, text));
   }
 
   jumpToAnchor(anchor: string): void {
@@ -124,7 +131,7 @@ export class Preview {
     return isAccepted;
   }
 
-  private updateView(mapLine = keepLine, isGrowing = false): void {
+  private updateView(mapLine = keepLine, growth: TextGrowth = 'none'): void {
     // An edit can be answered after another document has replaced this one.
     if (!this.view.element.isConnected) {
       return;
@@ -133,7 +140,7 @@ export class Preview {
     this.viewport.applyChange(
       () => this.view.setChunks(chunks, mapLine),
       mapLine,
-      isGrowing,
+      growth,
     );
     this.reportTableSort();
     this.schedulePrerender(PRERENDER_DELAY_MS);

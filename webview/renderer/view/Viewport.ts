@@ -7,6 +7,8 @@ const TOP_INSET = 16;
 /** How far beyond each edge groups are rendered, in viewport heights. */
 const RENDER_MARGIN = 1;
 
+export type TextGrowth = 'none' | 'appended' | 'other';
+
 function getMaxScrollTop(): number {
   const { scrollHeight, clientHeight } = document.documentElement;
   return scrollHeight - clientHeight;
@@ -63,13 +65,16 @@ export class Viewport {
   applyChange(
     changeView: () => void,
     mapLine: LineMapper,
-    isGrowing: boolean,
+    growth: TextGrowth,
   ): void {
     if (this.getUserScrollDistance() !== 0) {
       this.syncPosition();
     }
     const previousLine = this.line;
-    this.isFollowingEnd ||= isGrowing && this.isAtEnd();
+    // A text that fits the window shows its start too, so only appending counts there.
+    this.isFollowingEnd ||=
+      (growth !== 'none' && this.isAtEnd()) ||
+      (growth === 'appended' && getMaxScrollTop() === 0);
     this.line = previousLine === 0 ? 0 : mapLine(previousLine);
     changeView();
     this.renderSurroundings();
