@@ -15,7 +15,7 @@ export const TABLE_COMMANDS = [
 
 export type TableCommand = (typeof TABLE_COMMANDS)[number];
 
-export type HeadingLevel = 1 | 2 | 3 | 4 | 5 | 6;
+type HeadingLevel = 1 | 2 | 3 | 4 | 5 | 6;
 
 export type EditorCommand =
   | 'toggleBold'
