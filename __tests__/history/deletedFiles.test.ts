@@ -59,6 +59,17 @@ it.each([
   expect(await app.runThunk(listDeletedFiles())).toHaveLength(expectedCount);
 });
 
+it('keeps a directory while listing it times out', async () => {
+  app.fileSystem.simulateExternalWrite('Notes/Cloud/plan.md', '# Plan');
+  app.fileSystem.faults.listDirectory = { code: 'timeout' };
+
+  await app.runThunk(
+    deleteEntry({ uri: 'Notes/Cloud', name: 'Cloud', kind: 'folder' }),
+  );
+
+  expect(app.fileSystem.listFilePaths()).toContain('Notes/Cloud/plan.md');
+});
+
 describe('a note that cannot be opened', () => {
   const entry = { uri: 'Notes/old.md', name: 'old.md', kind: 'file' };
   const latin1Bytes = Uint8Array.of(0x63, 0x61, 0x66, 0xe9);
