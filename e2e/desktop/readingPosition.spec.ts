@@ -79,6 +79,19 @@ test('follows a growing file when the reader is at its end', async ({
   }
 });
 
+test('follows a file that grows past the height of the window', async ({
+  app,
+  disk,
+}) => {
+  await app.openNote(createSteps(1, 1));
+  await app.selectOption('Split');
+  await expect(app.preview.getByText('Step 1')).toBeVisible();
+
+  fs.appendFileSync(disk.resolvePath(NOTE_PATH), createSteps(2, 40));
+
+  await expect(app.preview.getByText('Step 40')).toBeInViewport();
+});
+
 test('keeps the sort order of a table whose rows change', async ({
   app,
   disk,
