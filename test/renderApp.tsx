@@ -12,8 +12,12 @@ import type { TestDevice } from './TestDevice';
 // Longer than a modal's closing and opening animations, and shorter than the autosave delay.
 const SETTLE_TIME_MS = 250;
 
+export function setWindowSize(width: number, height: number) {
+  Dimensions.set({ window: { width, height, scale: 1, fontScale: 1 } });
+}
+
 // The preset's window is wide enough for the tablet layout.
-Dimensions.set({ window: { width: 390, height: 844, scale: 1, fontScale: 1 } });
+setWindowSize(390, 844);
 
 export async function advanceTime(durationMs = SETTLE_TIME_MS) {
   await act(() => jest.advanceTimersByTimeAsync(durationMs));

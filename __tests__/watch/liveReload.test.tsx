@@ -7,12 +7,14 @@ import {
   pressRow,
   queryRow,
   renderApp,
+  setWindowSize,
 } from '../../test/renderApp';
 import { TestDevice } from '../../test/TestDevice';
 
 const URI = 'Notes/note.md';
 const TEXT = 'first line\nsecond line\n';
 
+beforeAll(() => setWindowSize(1280, 800));
 beforeEach(() => jest.useFakeTimers());
 
 async function launchDesktop(text = TEXT, settings = {}) {
