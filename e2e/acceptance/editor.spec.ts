@@ -16,7 +16,7 @@ test('check 3: switching modes leaves the bytes of a file with a table unchanged
   await expect(app.editor.locator('.cm-table')).toBeVisible();
   await selectMode(app, 'Plain');
   await expect(app.getText('Saved')).toBeVisible();
-  await app.getButton('Back').click();
+  await app.closeFile();
   await expect(app.getRow('note.md')).toBeVisible();
 
   expect(disk.readBytes(NOTE_PATH)).toEqual(bytes);

@@ -53,7 +53,7 @@ test('a file reopens with its mode, layout and reading position', async ({
   await app.selectOption('Preview');
   await expect(app.preview.getByText('Line 192.')).toBeInViewport();
 
-  await app.getButton('Back').click();
+  await app.closeFile();
   await app.openFile('note.md');
 
   await expect(page.getByRole('radio', { name: 'Plain' })).toBeChecked();

@@ -45,7 +45,7 @@ for (const width of [390, TABLET_VIEWPORT.width]) {
 
     await app.openFile('100.md');
     if (width === 390) {
-      await app.getButton('Back').click();
+      await app.closeFile();
     }
 
     await expect(app.getRow('101.md')).toBeInViewport();

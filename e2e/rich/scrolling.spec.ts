@@ -69,7 +69,7 @@ test('a file reopens where the user scrolled to', async ({ app, page }) => {
   await page.mouse.wheel(0, (await getTop(heading)) - TOP_PADDING);
   await expect.poll(() => getTop(heading)).toBeLessThan(TOP_PADDING + 1);
 
-  await app.getButton('Back').click();
+  await app.closeFile();
   await app.openFile('note.md');
 
   await expect.poll(() => getTop(heading)).toBeCloseTo(TOP_PADDING, -1);

@@ -83,6 +83,12 @@ export class AppDriver {
     await expect(this.page.getByText(/ characters?$/)).toBeVisible();
   }
 
+  /** Waits for the Library, because until then `getRow` would match the file name in the header. */
+  async closeFile() {
+    await this.getButton('Back').click();
+    await expect(this.getButton('Back')).toBeHidden();
+  }
+
   /** Launches the app and opens `NOTE_PATH`, which holds `content`. */
   async openNote(
     content: string | Uint8Array,

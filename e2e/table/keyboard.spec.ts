@@ -17,7 +17,7 @@ test('table-pipe-in-cell: a typed pipe is stored escaped', async ({
   await tapCell(app, 2, 0);
   await page.keyboard.type('|no');
   await app.expectFileText(`${firstRows}| yes\\|no | keep |\n`);
-  await app.getButton('Back').click();
+  await app.closeFile();
   await app.openFile('note.md');
 
   for (const rowIndex of [0, 1, 2]) {
