@@ -30,6 +30,7 @@ import { saveDocument } from './saveDocument';
 import {
   selectActiveUri,
   selectDocumentByUri,
+  selectHasPreviousFile,
   selectIsDocumentReady,
 } from './selectors';
 
@@ -74,10 +75,9 @@ function showLoadResult(
       return;
     }
     // A reader who follows a link to a file without saved preferences stays in the same layout.
-    const { layout } =
-      getState().document.backUris.length > 0
-        ? getState().view.prefs
-        : DEFAULT_VIEW_PREFS;
+    const { layout } = selectHasPreviousFile(getState())
+      ? getState().view.prefs
+      : DEFAULT_VIEW_PREFS;
     dispatch(
       documentActions.documentOpened({
         document: result,

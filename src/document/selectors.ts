@@ -45,6 +45,11 @@ export function selectIsDocumentReady(state: RootState): boolean {
   return state.document.activeDocumentId !== null;
 }
 
+/** Returns whether the active file was opened by a link, so that Back returns to another file. */
+export function selectHasPreviousFile(state: RootState): boolean {
+  return state.document.backUris.length > 0;
+}
+
 export function selectActiveConflict(
   state: RootState,
 ): ConflictNotice | undefined {

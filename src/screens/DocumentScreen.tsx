@@ -4,7 +4,7 @@ import { Platform } from 'react-native';
 import DocumentPane from '../components/document/DocumentPane';
 import Screen from '../components/Screen';
 import { navigateBack } from '../document/openDocument';
-import { selectActiveUri } from '../document/selectors';
+import { selectActiveUri, selectHasPreviousFile } from '../document/selectors';
 import type { ScreenProps } from '../navigation/routes';
 import { useAppDispatch, useAppSelector } from '../store/hooks';
 import { viewActions } from '../view/viewSlice';
@@ -15,9 +15,7 @@ export default function DocumentScreen({
   const dispatch = useAppDispatch();
   const uri = useAppSelector(selectActiveUri);
   const isFindOpen = useAppSelector(state => state.view.isFindOpen);
-  const hasPreviousFile = useAppSelector(
-    state => state.document.backUris.length > 0,
-  );
+  const hasPreviousFile = useAppSelector(selectHasPreviousFile);
 
   // Back goes through the store, which removes this screen once the editor's last edits have
   // arrived. iOS's swipe is left to finish by itself: the page stays mounted until it has.

@@ -7,7 +7,10 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { navigateBack } from '../../document/openDocument';
-import { selectIsDocumentReady } from '../../document/selectors';
+import {
+  selectHasPreviousFile,
+  selectIsDocumentReady,
+} from '../../document/selectors';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { modalOpened } from '../../store/modalSlice';
 import { space } from '../../theme/tokens';
@@ -42,9 +45,7 @@ export default function DocumentHeader({
   const isAutosaveOn = useAppSelector(state => state.settings.autosave);
   const isFindOpen = useAppSelector(state => state.view.isFindOpen);
   const isSidebarVisible = useAppSelector(state => state.view.isSidebarVisible);
-  const hasPreviousFile = useAppSelector(
-    state => state.document.backUris.length > 0,
-  );
+  const hasPreviousFile = useAppSelector(selectHasPreviousFile);
 
   const isSingleRow = scaledWidth >= MIN_SINGLE_ROW_WIDTH;
 
