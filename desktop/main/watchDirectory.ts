@@ -1,3 +1,4 @@
+import { millisecondsInMinute } from 'date-fns/constants';
 import fs from 'node:fs/promises';
 import { setTimeout as delay } from 'node:timers/promises';
 import { isHiddenName, isMarkdownName } from '../../src/library/entryNames';
@@ -7,7 +8,6 @@ import { watchPath, type WatchOptions } from './watchPath';
 
 /** Long enough that a save by rename is over, and a bulk copy causes few listings. */
 const LISTING_DELAY_MS = 50;
-const MS_PER_MINUTE = 60_000;
 
 /** Returns a string that changes when the tree's rows do, or null if the directory is unreadable. */
 async function readListingKey({
@@ -49,7 +49,7 @@ export function watchDirectory(options: WatchOptions): Promise<void> {
   });
 
   function handleChildChange(name: string): void {
-    const minute = Math.floor(Date.now() / MS_PER_MINUTE);
+    const minute = Math.floor(Date.now() / millisecondsInMinute);
     if (isMarkdownName(name) && writeMinutesByName.get(name) !== minute) {
       writeMinutesByName.set(name, minute);
       reportedKey = undefined;
