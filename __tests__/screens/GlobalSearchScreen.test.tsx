@@ -1,5 +1,4 @@
 import { act, screen } from '@testing-library/react-native';
-import { Dimensions } from 'react-native';
 import { FILE_TIMEOUT_MS } from '../../src/library/fileAccess';
 import { MAX_SEARCHED_BYTE_COUNT } from '../../src/search/model';
 import { REFRESH_DELAY_MS } from '../../src/search/searchUpdates';
@@ -8,6 +7,7 @@ import {
   fillField,
   pressControl,
   renderApp,
+  setWindowSize,
 } from '../../test/renderApp';
 import { TestDevice } from '../../test/TestDevice';
 
@@ -18,9 +18,7 @@ const PHONE_WIDTH = 390;
 const TABLET_WIDTH = 1280;
 
 async function setWindowWidth(width) {
-  await act(() =>
-    Dimensions.set({ window: { width, height: 800, scale: 1, fontScale: 1 } }),
-  );
+  await act(() => setWindowSize(width, 800));
 }
 
 async function enterQuery(query) {
